@@ -1,0 +1,67 @@
+const reactNativeConfig = require('@react-native/eslint-config/flat');
+const globals = require('globals');
+
+const DEV = ['**/dev/**'];
+const DEVICE = ['**/device', '**/device/**', '**/modules/**'];
+const APP = ['**/App', '**/screens/**'];
+const UI = [...APP, '**/components/**', '**/hooks/**'];
+const STORE = ['**/store', '**/store/**'];
+const DATABASE = ['**/db', '**/db/**'];
+const FRAMEWORKS = ['react', 'react-*', 'expo', 'expo-*', '@expo/*'];
+
+/** Forbids `files` to import `patterns`, the device adapters or dev/. */
+function restrictImports(files, patterns) {
+  const group = [...DEV, ...DEVICE, ...patterns];
+  const message = 'Imports point down the layers in docs/architecture.md.';
+  return {
+    files,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
+    },
+  };
+}
+
+module.exports = [
+  {
+    ignores: [
+      '**/build/',
+      '**/dist/',
+      '**/target/',
+      '**/.expo/',
+      'android/',
+      'playwright-report/',
+      'test-results/',
+    ],
+  },
+  ...reactNativeConfig,
+  {
+    files: ['**/*.{js,jsx,mjs}'],
+    languageOptions: { globals: globals.es2021 },
+    rules: {
+      'no-undef': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      // React Native Paper takes icons and accessories as render props.
+      'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+    },
+  },
+  {
+    files: ['*.js', '{bench,dev,e2e,plugins,scripts,test}/**/*.{js,jsx,mjs}'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['{bench,dev,e2e}/**/*.{js,jsx,mjs}'],
+    languageOptions: { globals: globals.browser },
+  },
+  restrictImports(['src/**/*.{js,jsx}'], []),
+  restrictImports(['src/{components,hooks}/**/*.{js,jsx}'], APP),
+  restrictImports(['src/store/**/*.js'], UI),
+  restrictImports(['src/db/**/*.js'], [...UI, ...STORE]),
+  restrictImports(
+    ['src/{formats,routing,utils}/**/*.js'],
+    [...UI, ...STORE, ...DATABASE, ...FRAMEWORKS],
+  ),
+  {
+    files: ['src/device/**/*.{js,jsx}'],
+    rules: { 'no-restricted-imports': ['error', { patterns: DEV }] },
+  },
+];
