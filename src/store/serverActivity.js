@@ -1,0 +1,55 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/** Refreshes and latency tests in progress. None of it is stored. */
+const serverActivitySlice = createSlice({
+  name: 'serverActivity',
+  initialState: {
+    /** @type {Object<string, string>} the newest request's id, by subscription id */
+    refreshRequestIds: {},
+    /** @type {Object<string, true>} subscriptions whose refresh waits for a network */
+    deferredRefreshes: {},
+    /** @type {?{serverIds: string[], startedAt: number}} */
+    latencyTest: null,
+  },
+  reducers: {
+    refreshStarted(state, { payload: { subscriptionId, requestId } }) {
+      state.refreshRequestIds[subscriptionId] = requestId;
+      delete state.deferredRefreshes[subscriptionId];
+    },
+    refreshDeferred(state, { payload: subscriptionId }) {
+      state.deferredRefreshes[subscriptionId] = true;
+    },
+    refreshFinished(state, { payload: { subscriptionId, requestId } }) {
+      if (state.refreshRequestIds[subscriptionId] === requestId) {
+        delete state.refreshRequestIds[subscriptionId];
+      }
+    },
+    latencyTestStarted(state, { payload: latencyTest }) {
+      state.latencyTest = latencyTest;
+    },
+    latencyTestFinished(state) {
+      state.latencyTest = null;
+    },
+  },
+});
+
+export const {
+  refreshStarted,
+  refreshDeferred,
+  refreshFinished,
+  latencyTestStarted,
+  latencyTestFinished,
+} = serverActivitySlice.actions;
+
+export const selectRefreshRequestId = (state, subscriptionId) =>
+  state.serverActivity.refreshRequestIds[subscriptionId] ?? null;
+
+export const selectIsRefreshing = (state, subscriptionId) =>
+  selectRefreshRequestId(state, subscriptionId) !== null;
+
+export const selectIsRefreshDeferred = (state, subscriptionId) =>
+  state.serverActivity.deferredRefreshes[subscriptionId] === true;
+
+export const selectLatencyTest = state => state.serverActivity.latencyTest;
+
+export default serverActivitySlice.reducer;
