@@ -1,0 +1,71 @@
+import { atob, btou } from 'js-base64';
+
+/**
+ * Converts base64 in either alphabet, line-wrapped, or with missing, surplus or
+ * percent-encoded padding, to the standard padded form.
+ */
+export function normalizeBase64(text) {
+  const digits = text
+    .replace(/[\s=]+|%3d/gi, '')
+    .replace(/-|%2b/gi, '+')
+    .replace(/_|%2f/gi, '/');
+  return digits.padEnd(Math.ceil(digits.length / 4) * 4, '=');
+}
+
+function decodeStandardBase64(text) {
+  try {
+    // Expo's TextDecoder loops over each byte in JavaScript; `btou` visits only
+    // the non-ASCII runs.
+    return btou(atob(text));
+  } catch {
+    return null;
+  }
+}
+
+/** @returns {?string} the UTF-8 text, or null if `text` is not base64 */
+export function decodeBase64(text) {
+  const isUrlSafe = text.includes('-') || text.includes('_');
+  return (
+    (isUrlSafe ? null : decodeStandardBase64(text)) ??
+    decodeStandardBase64(normalizeBase64(text))
+  );
+}
+
+function decodeEscapeRun(escapes) {
+  const text = btou(unescape(escapes));
+  return text.includes('\ufffd') ? escapes : text;
+}
+
+/** Percent-decodes once. A stray `%` and a `+` stay as they are. */
+export function decodePercent(text) {
+  if (!text.includes('%')) {
+    return text;
+  }
+  try {
+    return decodeURIComponent(text);
+  } catch {
+    return text.replace(/(?:%[\da-f]{2})+/gi, decodeEscapeRun);
+  }
+}
+
+const LONE_SURROGATES = /[\ud800-\udfff]/gu;
+
+export function encodePercent(text) {
+  return encodeURIComponent(text.replace(LONE_SURROGATES, '\ufffd'));
+}
+
+/** @returns {Map<string, string>} the non-empty values, by lower-case key */
+export function parseQuery(query) {
+  const values = new Map();
+  query.split('&').forEach(pair => {
+    const equalsIndex = pair.indexOf('=');
+    if (equalsIndex > 0 && equalsIndex < pair.length - 1) {
+      const keyStart = pair.startsWith('amp;') ? 'amp;'.length : 0;
+      values.set(
+        pair.slice(keyStart, equalsIndex).toLowerCase(),
+        decodePercent(pair.slice(equalsIndex + 1)),
+      );
+    }
+  });
+  return values;
+}

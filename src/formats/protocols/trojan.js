@@ -1,0 +1,45 @@
+import { PASSWORD_FIELD, PASSWORD_USERINFO } from './shared/credentials';
+import { defineProtocol } from './shared/defineProtocol';
+import { buildSingBoxOutbound } from './shared/singBoxOutbound';
+import {
+  SECURITY_FIELDS,
+  adjustStreamParams,
+  findStreamConflict,
+  needsXray,
+} from './shared/stream';
+import {
+  STREAM_CLASH,
+  STREAM_CONF,
+  STREAM_LINK,
+} from './shared/streamDialects';
+import { TLS_FIELD } from './shared/tlsFields';
+import { TRANSPORT_FIELDS } from './shared/transportFields';
+import { buildXrayOutbound } from './shared/xrayOutbound';
+
+export default defineProtocol({
+  key: 'trojan',
+  label: 'Trojan',
+  shortLabel: 'TJ',
+  fields: [
+    PASSWORD_FIELD,
+    ...TRANSPORT_FIELDS,
+    { ...TLS_FIELD, defaultValue: true },
+    ...SECURITY_FIELDS,
+  ],
+  link: {
+    ...STREAM_LINK,
+    ...PASSWORD_USERINFO,
+    schemes: ['trojan'],
+    defaultPorts: { trojan: 443 },
+  },
+  clash: { ...STREAM_CLASH, types: ['trojan'] },
+  conf: { ...STREAM_CONF, types: ['trojan'], positionals: ['password'] },
+  adjustParams: adjustStreamParams,
+  findConflict: findStreamConflict,
+  toOutbound(server) {
+    const { password } = server.params;
+    return needsXray(server.params)
+      ? buildXrayOutbound(server, { password })
+      : buildSingBoxOutbound(server, { type: 'trojan', password });
+  },
+});

@@ -1,0 +1,58 @@
+import { assertServerCount } from '../inputLimit';
+import { isMapping, parseJson } from '../text';
+import { readClashProxies } from './clashList';
+import { importEntry, toOptionText } from './importEntry';
+
+function isSip008Server(value) {
+  return isMapping(value) && 'server_port' in value && 'method' in value;
+}
+
+function parseSip008Server(server) {
+  // With `type`, it is a sing-box outbound, whose other options would be lost.
+  if (!isSip008Server(server) || 'type' in server) {
+    return { reason: 'unrecognized' };
+  }
+  const plugin = toOptionText(server.plugin);
+  const options = [
+    ['plugin', plugin && `${plugin};${toOptionText(server.plugin_opts)}`],
+    ['prefix', toOptionText(server.prefix)],
+  ];
+  return importEntry('link', {
+    typeName: 'ss',
+    name: toOptionText(server.remarks),
+    host: toOptionText(server.server),
+    port: toOptionText(server.server_port),
+    options: new Map(options.filter(([, value]) => value)),
+    params: {
+      method: toOptionText(server.method),
+      password: toOptionText(server.password),
+    },
+  });
+}
+
+function describeOtherJson(json) {
+  if (json === undefined) {
+    return 'invalid-json';
+  }
+  const config = Array.isArray(json) ? json[0] : json;
+  return config?.outbounds ? 'engine-config' : 'unsupported-json';
+}
+
+/** Reads SIP008, and a Clash file written as JSON. Everything is on line 1. */
+export function* readJsonList(text, collector) {
+  const json = parseJson(text);
+  if (Array.isArray(json?.proxies)) {
+    yield* readClashProxies(json.proxies, () => 1, collector);
+    return;
+  }
+  const servers = [].concat(json?.servers ?? json);
+  if (!servers.some(isSip008Server)) {
+    collector.addResult(1, { reason: describeOtherJson(json) });
+    return;
+  }
+  assertServerCount(servers.length);
+  for (const server of servers) {
+    collector.addResult(1, parseSip008Server(server));
+    yield;
+  }
+}

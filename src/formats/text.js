@@ -1,0 +1,55 @@
+/** Removes a byte-order mark and converts every line ending to LF. */
+export function normalizeText(text) {
+  const body = text.startsWith('\ufeff') ? text.slice(1) : text;
+  return body.includes('\r') ? body.replace(/\r\n?/g, '\n') : body;
+}
+
+/**
+ * Splits `text` at the first `separator`.
+ * @returns {{head: string, tail: string}} `tail` is '' without a separator
+ */
+export function splitOnce(text, separator) {
+  const index = text.indexOf(separator);
+  return index < 0
+    ? { head: text, tail: '' }
+    : {
+        head: text.slice(0, index),
+        tail: text.slice(index + separator.length),
+      };
+}
+
+const LINES_PER_STEP = 128;
+
+/**
+ * Calls `visitLine` for each non-empty line of LF-separated `text`, and yields
+ * its progress in between. It builds no array of lines.
+ * @param {string} text
+ * @param {(lineText: string, line: number, offset: number) => void} visitLine
+ */
+export function* visitLines(text, visitLine) {
+  for (let offset = 0, line = 1; offset < text.length; line++) {
+    const newlineIndex = text.indexOf('\n', offset);
+    const end = newlineIndex < 0 ? text.length : newlineIndex;
+    if (end > offset) {
+      visitLine(text.slice(offset, end), line, offset);
+    }
+    offset = end + 1;
+    if (line % LINES_PER_STEP === 0) {
+      yield end / text.length;
+    }
+  }
+}
+
+/** @returns {*} the parsed value, or undefined if `text` is not JSON */
+export function parseJson(text, reviver) {
+  try {
+    return JSON.parse(text, reviver);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Whether a parsed JSON or YAML value is a mapping. */
+export function isMapping(value) {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
