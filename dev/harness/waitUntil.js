@@ -1,0 +1,19 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 20;
+
+/**
+ * Polls `getValue` until it gives a truthy value, and returns that value.
+ * @param {() => *} getValue - may be asynchronous
+ */
+export async function waitUntil(getValue, { timeoutMs = 20_000 } = {}) {
+  const deadline = Date.now() + timeoutMs;
+  while (Date.now() < deadline) {
+    const value = await getValue();
+    if (value) {
+      return value;
+    }
+    await sleep(POLL_INTERVAL_MS);
+  }
+  throw new Error(`Timed out after ${timeoutMs} ms waiting for ${getValue}`);
+}
