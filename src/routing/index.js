@@ -1,0 +1,3 @@
+export { compileTunnelConfig } from './tunnelConfig';
+export { resolveConfigGroups } from './configGroups';
+export { findRoutingProblems } from './problems';

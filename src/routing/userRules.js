@@ -1,0 +1,28 @@
+import { createProxyOutcome } from './outcomes';
+import { isUsableTarget } from './targets';
+
+/** True when the rule names a server that is gone, or a group that is empty. */
+export function isRuleTargetMissing(configuration, { action, targetId }) {
+  return (
+    action === 'proxy' &&
+    Boolean(targetId) &&
+    !isUsableTarget(configuration, targetId)
+  );
+}
+
+/** @returns {import('../types/routing').TunnelRule[]} */
+export function compileUserRules(configuration) {
+  return [...configuration.rules]
+    .sort((first, second) => first.order - second.order)
+    .map(rule => ({
+      id: rule.id,
+      ...resolveOutcome(configuration, rule),
+      conditions: [{ type: rule.matchType, values: [rule.value] }],
+    }));
+}
+
+function resolveOutcome(configuration, { action, targetId }) {
+  return action === 'proxy' && isUsableTarget(configuration, targetId)
+    ? createProxyOutcome(targetId)
+    : { action };
+}
