@@ -1,6 +1,13 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 const globals = require('globals');
 
+const HERMES_GLOBALS = {
+  atob: false,
+  btoa: false,
+  TextDecoder: false,
+  TextEncoder: false,
+};
+
 const DEV = ['**/dev/**'];
 const DEVICE = ['**/device', '**/device/**', '**/modules/**'];
 const APP = ['**/App', '**/screens/**'];
@@ -36,7 +43,7 @@ module.exports = [
   ...reactNativeConfig,
   {
     files: ['**/*.{js,jsx,mjs}'],
-    languageOptions: { globals: globals.es2021 },
+    languageOptions: { globals: { ...globals.es2021, ...HERMES_GLOBALS } },
     rules: {
       'no-undef': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],

@@ -52,6 +52,8 @@
  * @prop {() => {languageCode: ?string, regionCode: ?string}[]} getLocales - by preference
  * @prop {() => {packageName: string, version: string, model: string, systemVersion: string}} getAppInfo
  * @prop {() => Promise<void>} requestNotificationPermission
+ * @prop {(direction: 'ltr'|'rtl') => boolean} setLayoutDirection - true if it takes effect only after a reload
+ * @prop {() => Promise<void>} reloadApp
  */
 
 export {};

@@ -22,3 +22,8 @@ export const DEFAULT_SETTINGS = {
   sortServersByLatency: false,
   collapsedSectionIds: [],
 };
+
+/** @param {import('../types/device').Device} device */
+export function getDefaultSettings(device) {
+  return { ...DEFAULT_SETTINGS, ...device.defaultSettings };
+}

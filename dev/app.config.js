@@ -1,0 +1,6 @@
+module.exports = {
+  name: 'Wayfork',
+  slug: 'wayfork-preview',
+  platforms: ['web'],
+  userInterfaceStyle: 'automatic',
+};

@@ -1,0 +1,30 @@
+const LOCAL_URL_PATTERN =
+  /^(blob:|data:|http:\/\/(localhost|127\.0\.0\.1)[:/])/;
+
+/**
+ * Opens the app in `page`, connected to `daemon`.
+ * @returns {Promise<string[]>} a list that collects uncaught errors and
+ *   requests to any address but loopback
+ */
+export async function openApp(page, { daemon, testbed }) {
+  const problems = [];
+  page.on('pageerror', error => problems.push(error.stack ?? error.message));
+  page.context().on('request', request => {
+    if (!LOCAL_URL_PATTERN.test(request.url())) {
+      problems.push(`Request outside the testbed: ${request.url()}`);
+    }
+  });
+  await page.addInitScript(
+    settings => {
+      window.wayforkDev = { ...window.wayforkDev, ...settings };
+    },
+    {
+      daemon: { url: daemon.url, token: daemon.token },
+      probeUrl: testbed.probeUrl,
+      testUrl: testbed.testUrl,
+    },
+  );
+  await page.goto(process.env.WAYFORK_APP_URL, { timeout: 0 });
+  await page.getByTestId('tunnel-status').waitFor();
+  return problems;
+}

@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from './src/App';
+import { androidDevice } from './src/device';
+
+registerRootComponent(createApp(androidDevice));

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Appbar, ProgressBar, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../utils/theme';
+import IconAction from './IconAction';
+import SquareAvatar from './SquareAvatar';
+
+/**
+ * The frame of every screen: header, progress bar and safe area.
+ * @param {Object} props
+ * @param {string} [props.tabIcon] - marks a tab; other screens get a back button
+ * @param {number} [props.progress] - from 0 to 1 while `isLoading`; indeterminate if absent
+ */
+export default function Screen({
+  title,
+  tabIcon,
+  actions,
+  isLoading = false,
+  progress,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const safeAreaStyle = {
+    // The tab bar covers the bottom inset.
+    marginBottom: tabIcon ? 0 : insets.bottom,
+    marginLeft: insets.left,
+    marginRight: insets.right,
+  };
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.background }]}>
+      <Appbar.Header mode="small">
+        {tabIcon ? (
+          <SquareAvatar icon={tabIcon} style={styles.tabIcon} />
+        ) : (
+          <IconAction
+            icon={{ source: 'arrow-left', direction: 'auto' }}
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <Appbar.Content title={title} titleMaxFontSizeMultiplier={1.4} />
+        {actions}
+      </Appbar.Header>
+      <View style={styles.progress}>
+        {isLoading && (
+          <ProgressBar
+            aria-label={t('common.loading')}
+            indeterminate={progress === undefined}
+            progress={progress}
+          />
+        )}
+      </View>
+      <View style={[styles.fill, safeAreaStyle]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  tabIcon: { marginHorizontal: SPACING.medium },
+  progress: { height: 4 },
+});

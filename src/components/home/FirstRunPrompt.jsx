@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../ActionButton';
+import EmptyState from '../EmptyState';
+
+export default function FirstRunPrompt() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="server-plus"
+      message={t('home.empty.message')}
+      title={t('home.empty.title')}>
+      <ActionButton
+        icon="content-paste"
+        label={t('home.empty.paste')}
+        mode="contained"
+        onPress={() => navigation.navigate('Import', { source: 'paste' })}
+      />
+      <ActionButton
+        icon="qrcode-scan"
+        label={t('home.empty.scan')}
+        mode="contained-tonal"
+        onPress={() => navigation.navigate('Import', { source: 'scan' })}
+      />
+      <ActionButton
+        icon="cloud-download-outline"
+        label={t('home.empty.subscribe')}
+        mode="contained-tonal"
+        onPress={() => navigation.navigate('SubscriptionEditor', {})}
+      />
+    </EmptyState>
+  );
+}

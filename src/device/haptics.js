@@ -1,0 +1,6 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+export const haptics = {
+  playToggle: isOn =>
+    impactAsync(isOn ? ImpactFeedbackStyle.Medium : ImpactFeedbackStyle.Light),
+};

@@ -1,0 +1,20 @@
+import { useMaterial3Theme } from '@pchmn/expo-material3-theme';
+import { useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { BRAND_COLOR, STATUS_COLORS } from '../utils/theme';
+
+const BASE_THEMES = { light: MD3LightTheme, dark: MD3DarkTheme };
+
+/** Paper's theme in the wallpaper's colours, light or dark as the system is. */
+export default function useAppTheme() {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const { theme } = useMaterial3Theme({ fallbackSourceColor: BRAND_COLOR });
+  return useMemo(
+    () => ({
+      ...BASE_THEMES[scheme],
+      colors: { ...theme[scheme], ...STATUS_COLORS[scheme] },
+    }),
+    [scheme, theme],
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import ConnectionCard from '../components/home/ConnectionCard';
+import ConnectionNotice from '../components/home/ConnectionNotice';
+import ExitAddressCard from '../components/home/ExitAddressCard';
+import FirstRunPrompt from '../components/home/FirstRunPrompt';
+import ModeChips from '../components/home/ModeChips';
+import RatesCard from '../components/home/RatesCard';
+import Screen from '../components/Screen';
+import ScrollContent from '../components/ScrollContent';
+import { selectServers } from '../store/selectors';
+import { TAB_ICONS } from '../utils/theme';
+
+export default function HomeScreen() {
+  const { t } = useTranslation();
+  const hasServers = useSelector(state => selectServers(state).length > 0);
+  return (
+    <Screen tabIcon={TAB_ICONS.Home} title={t('common.appName')}>
+      <ScrollContent>
+        <ConnectionCard hasServers={hasServers} />
+        <ConnectionNotice />
+        {hasServers ? (
+          <>
+            <ModeChips />
+            <RatesCard />
+            <ExitAddressCard />
+          </>
+        ) : (
+          <FirstRunPrompt />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
