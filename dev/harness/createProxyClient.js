@@ -1,5 +1,4 @@
 import dgram from 'node:dgram';
-import { once } from 'node:events';
 import fs from 'node:fs';
 import http from 'node:http';
 import net from 'node:net';

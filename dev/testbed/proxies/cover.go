@@ -5,16 +5,12 @@ import (
 	"fmt"
 	"net"
 	"net/netip"
-	"time"
 
 	"github.com/xtls/reality"
 )
 
-const (
-	coverMeasurementTimeout = 20 * time.Second
-	// Xray measures a cover site without ALPN, with HTTP/1.1 and with HTTP/2.
-	coverMeasurementCount = 3
-)
+// Xray measures a cover site without ALPN, with HTTP/1.1 and with HTTP/2.
+const coverMeasurementCount = 3
 
 // ServeCoverSite serves the TLS 1.3 site whose handshake the REALITY servers
 // borrow, until listener is closed. It closes each connection right after the
@@ -46,14 +42,7 @@ func measureCoverSite(address netip.AddrPort) error {
 		Dest:        address.String(),
 		ServerNames: map[string]bool{CoverHost: true},
 	})
-	deadline := time.Now().Add(coverMeasurementTimeout)
-	for !isCoverSiteMeasured(address) {
-		if time.Now().After(deadline) {
-			return fmt.Errorf("cover site %s was not measured within %s", address, coverMeasurementTimeout)
-		}
-		time.Sleep(time.Millisecond)
-	}
-	return nil
+	return waitUntil("the cover site is measured", func() bool { return isCoverSiteMeasured(address) })
 }
 
 func isCoverSiteMeasured(address netip.AddrPort) bool {

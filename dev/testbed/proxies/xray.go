@@ -62,6 +62,10 @@ func startXrayServer(definition Definition, options ServerOptions) (io.Closer, e
 	if err == nil && definition.Security == Reality {
 		err = measureCoverSite(options.CoverAddress)
 	}
+	if err == nil && definition.Transport == GRPC {
+		// Xray opens a gRPC listener in the background.
+		err = waitUntil("the gRPC server listens", func() bool { return isListening(options.Address) })
+	}
 	if err != nil {
 		server.Close()
 		return nil, err
