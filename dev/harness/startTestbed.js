@@ -28,6 +28,7 @@ import { startProgram } from './startProgram';
  * @prop {string} dnsAddress
  * @prop {number} httpPort
  * @prop {number} httpsPort
+ * @prop {string} phoneNamespacePath - for `nsenter --net`; '' without `usePhoneNamespace`
  */
 
 /**
@@ -50,16 +51,19 @@ import { startProgram } from './startProgram';
  */
 
 /**
- * Starts a testbed on loopback, once `buildPrograms` has built it. The result
- * is its TestbedInfo with the functions below, which all return promises.
+ * Starts a testbed, once `buildPrograms` has built it. The options are the flags
+ * of dev/cmd/testbed. The result is its TestbedInfo with the functions below,
+ * which all return promises.
  */
 export async function startTestbed({
   useStablePorts = false,
   disableFaults = false,
+  usePhoneNamespace = false,
 } = {}) {
   const program = await startProgram('testbed', {
     'stable-ports': useStablePorts,
     'disable-faults': disableFaults,
+    'phone-namespace': usePhoneNamespace,
   });
   const callTestbed = createRpcClient(program, 'Testbed');
 

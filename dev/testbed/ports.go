@@ -22,6 +22,15 @@ func (b portBlock) httpPort() uint16  { return uint16(b) + 1 }
 func (b portBlock) httpsPort() uint16 { return uint16(b) + 2 }
 func (b portBlock) dnsPort() uint16   { return uint16(b) + 3 }
 
+// tailnetControlPort is the port for the tailnet's control server: fixed with
+// Options.UseStablePorts, and otherwise 0, which allows several tailnets.
+func (t *Testbed) tailnetControlPort() uint16 {
+	if !t.options.UseStablePorts {
+		return 0
+	}
+	return uint16(t.ports) + portBlockSize - 1
+}
+
 // publicPort is the port in the link of the server at serverIndex.
 func (b portBlock) publicPort(serverIndex int) uint16 {
 	return uint16(b) + 4 + 2*uint16(serverIndex)

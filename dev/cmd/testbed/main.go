@@ -22,15 +22,22 @@ func main() {
 	var options testbed.Options
 	flag.BoolVar(&options.UseStablePorts, "stable-ports", false, "take the same ports in every run, where free")
 	flag.BoolVar(&options.DisableFaults, "disable-faults", false, "put no fault relay in front of the servers")
+	usePhoneNamespace := flag.Bool("phone-namespace", false, `join a phone's network namespace to the testbed; run under "unshare -rn"`)
 	flag.Parse()
-	if err := runTestbed(options); err != nil {
+	if err := runTestbed(options, *usePhoneNamespace); err != nil {
 		log.Fatal(err)
 	}
 }
 
-func runTestbed(options testbed.Options) error {
+func runTestbed(options testbed.Options, usePhoneNamespace bool) (err error) {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
+	var phoneNamespacePath string
+	if usePhoneNamespace {
+		if phoneNamespacePath, options.Addresses, err = createPhoneNamespace(); err != nil {
+			return err
+		}
+	}
 	network, err := testbed.Start(options)
 	if err != nil {
 		return err
@@ -40,7 +47,7 @@ func runTestbed(options testbed.Options) error {
 	if err := rpc.RegisterName("Testbed", &Service{testbed: network}); err != nil {
 		return err
 	}
-	if err := json.NewEncoder(os.Stdout).Encode(describeTestbed(network)); err != nil {
+	if err := json.NewEncoder(os.Stdout).Encode(describeTestbed(network, phoneNamespacePath)); err != nil {
 		return err
 	}
 	go func() {
@@ -55,7 +62,7 @@ func runTestbed(options testbed.Options) error {
 }
 
 // describeTestbed returns the TestbedInfo of dev/harness/startTestbed.js.
-func describeTestbed(network *testbed.Testbed) map[string]any {
+func describeTestbed(network *testbed.Testbed, phoneNamespacePath string) map[string]any {
 	servers := map[string]any{}
 	for _, server := range network.Servers {
 		servers[server.Name] = map[string]any{
@@ -81,5 +88,7 @@ func describeTestbed(network *testbed.Testbed) map[string]any {
 		"dnsAddress":  network.DNSAddress,
 		"httpPort":    network.HTTPPort,
 		"httpsPort":   network.HTTPSPort,
+
+		"phoneNamespacePath": phoneNamespacePath,
 	}
 }

@@ -81,3 +81,8 @@ func (s *Service) SetResolverAnswer(arguments ResolverArguments, _ *Empty) error
 func (s *Service) Reset(_ Empty, _ *Empty) error {
 	return s.testbed.Reset()
 }
+
+func (s *Service) StartTailnet(_ Empty, tailnet **testbed.Tailnet) (err error) {
+	*tailnet, err = s.testbed.StartTailnet()
+	return err
+}

@@ -1,0 +1,13 @@
+//go:build !linux
+
+package main
+
+import (
+	"errors"
+
+	"wayfork.app/dev/testbed"
+)
+
+func createPhoneNamespace() (string, *testbed.Addresses, error) {
+	return "", nil, errors.New("-phone-namespace needs Linux")
+}
