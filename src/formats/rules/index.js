@@ -1,0 +1,5 @@
+export { isHttpUrl, parseDestination } from './destination';
+export { countRules, parseRuleConfig } from './ruleConfig';
+export { parseRuleList } from './ruleList';
+export { listRuleScopes } from './ruleScopes';
+export { parseRuleValue } from './userRuleValue';
