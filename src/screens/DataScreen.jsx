@@ -1,0 +1,123 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import ConfirmDialog from '../components/ConfirmDialog';
+import NoSessions from '../components/data/NoSessions';
+import { NO_FILTER } from '../components/data/sessionFilter';
+import SessionFilters from '../components/data/SessionFilters';
+import SessionList from '../components/data/SessionList';
+import SessionSheet from '../components/data/SessionSheet';
+import IconAction from '../components/IconAction';
+import NoticeCard from '../components/NoticeCard';
+import useAppLabels from '../components/rules/useAppLabels';
+import Screen from '../components/Screen';
+import usePolling from '../hooks/usePolling';
+import useRunThunk from '../hooks/useRunThunk';
+import {
+  clearSessions,
+  drainSessions,
+  selectAreSessionsLoaded,
+  selectSessions,
+} from '../store/sessions';
+import { SPACING, TAB_ICONS } from '../utils/theme';
+
+const POLL_INTERVAL_MS = 1000;
+
+export default function DataScreen() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const runThunk = useRunThunk();
+  const getAppLabel = useAppLabels();
+  const isLoaded = useSelector(selectAreSessionsLoaded);
+  const hasSessions = useSelector(state => selectSessions(state).length > 0);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const deferredFilter = useDeferredValue(filter);
+  const [isPaused, setIsPaused] = useState(false);
+  const [hasPollFailed, setHasPollFailed] = useState(false);
+  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+  const [openedSession, setOpenedSession] = useState(null);
+
+  async function pollSessions() {
+    try {
+      await dispatch(drainSessions());
+      setHasPollFailed(false);
+    } catch {
+      setHasPollFailed(true);
+    }
+  }
+  usePolling(pollSessions, POLL_INTERVAL_MS, useIsFocused());
+
+  function clearLog() {
+    setIsConfirmingClear(false);
+    setIsPaused(false);
+    setFilter(NO_FILTER);
+    runThunk(clearSessions());
+  }
+
+  const actions = hasSessions && (
+    <>
+      <IconAction
+        icon={isPaused ? 'play' : 'pause'}
+        label={t(isPaused ? 'data.resume' : 'data.pause')}
+        mode={isPaused ? 'contained' : undefined}
+        onPress={() => setIsPaused(!isPaused)}
+      />
+      <IconAction
+        icon="delete-sweep-outline"
+        label={t('data.clear.action')}
+        onPress={() => setIsConfirmingClear(true)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      actions={actions}
+      isLoading={!isLoaded && !hasPollFailed}
+      tabIcon={TAB_ICONS.Data}
+      title={t('common.tabs.Data')}>
+      {hasPollFailed && (
+        <NoticeCard
+          message={t('data.readFailed')}
+          style={styles.notice}
+          tone="error"
+        />
+      )}
+      {isLoaded && !hasSessions && <NoSessions />}
+      {hasSessions && (
+        <>
+          <SessionFilters filter={filter} onChange={setFilter} />
+          <SessionList
+            filter={deferredFilter}
+            getAppLabel={getAppLabel}
+            isPaused={isPaused}
+            onOpenSession={setOpenedSession}
+            onResume={() => setIsPaused(false)}
+          />
+        </>
+      )}
+      {openedSession && (
+        <SessionSheet
+          appLabel={getAppLabel(openedSession.appPackage)}
+          onDismiss={() => setOpenedSession(null)}
+          openedSession={openedSession}
+        />
+      )}
+      <ConfirmDialog
+        confirmLabel={t('data.clear.confirm')}
+        isDestructive
+        message={t('data.clear.message')}
+        onConfirm={clearLog}
+        onDismiss={() => setIsConfirmingClear(false)}
+        title={t('data.clear.title')}
+        visible={isConfirmingClear}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { margin: SPACING.medium },
+});
