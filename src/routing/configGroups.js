@@ -1,10 +1,10 @@
 import { listGroupMembers } from './groupMembers';
-import { getConfigGroupId, PolicyResolver } from './PolicyResolver';
+import { getConfigGroupId, OutcomeResolver } from './OutcomeResolver';
 
 /** @returns {import('../types/routing').ResolvedConfigGroup[]} */
 export function resolveConfigGroups({ configuration, parsedRuleConfig }) {
   const groups = parsedRuleConfig?.groups ?? [];
-  const resolver = new PolicyResolver(configuration, groups);
+  const resolver = new OutcomeResolver(configuration, groups);
   return groups.map(group => {
     const members = listGroupMembers(group, configuration.servers);
     const selectedMember =

@@ -1,4 +1,4 @@
-import { PolicyResolver } from './PolicyResolver';
+import { OutcomeResolver } from './OutcomeResolver';
 import { collectPolicyRuns } from './policyRuns';
 
 /**
@@ -20,7 +20,7 @@ const EMPTY_RULE_CONFIG = { rules: [], finalRule: null, groups: [], lists: [] };
  */
 export function compileRuleConfig(configuration, parsedRuleConfig) {
   const ruleConfig = parsedRuleConfig ?? EMPTY_RULE_CONFIG;
-  const resolver = new PolicyResolver(configuration, ruleConfig.groups);
+  const resolver = new OutcomeResolver(configuration, ruleConfig.groups);
   const runs = collectPolicyRuns(ruleConfig);
   const rules = runs.map(({ policy, conditions }) => ({
     id: 'config',

@@ -20,7 +20,7 @@ export function getConfigGroupId(groupName) {
  * or REJECT, so it resolves to its choice. Only the Fastest and Fallback groups
  * that a resolved policy reaches become tunnel groups.
  */
-export class PolicyResolver {
+export class OutcomeResolver {
   /** @type {import('../types/tunnel').TunnelGroup[]} */
   tunnelGroups = [];
 
