@@ -8,6 +8,8 @@ const serverActivitySlice = createSlice({
     refreshRequestIds: {},
     /** @type {Object<string, true>} subscriptions whose refresh waits for a network */
     deferredRefreshes: {},
+    /** @type {Object<string, import('../types/formats').LineProblem[]>} */
+    skippedBySubscriptionId: {},
     /** @type {?{serverIds: string[], startedAt: number}} */
     latencyTest: null,
   },
@@ -18,6 +20,9 @@ const serverActivitySlice = createSlice({
     },
     refreshDeferred(state, { payload: subscriptionId }) {
       state.deferredRefreshes[subscriptionId] = true;
+    },
+    refreshSucceeded(state, { payload: { subscriptionId, skipped } }) {
+      state.skippedBySubscriptionId[subscriptionId] = skipped;
     },
     refreshFinished(state, { payload: { subscriptionId, requestId } }) {
       if (state.refreshRequestIds[subscriptionId] === requestId) {
@@ -36,6 +41,7 @@ const serverActivitySlice = createSlice({
 export const {
   refreshStarted,
   refreshDeferred,
+  refreshSucceeded,
   refreshFinished,
   latencyTestStarted,
   latencyTestFinished,
@@ -49,6 +55,10 @@ export const selectIsRefreshing = (state, subscriptionId) =>
 
 export const selectIsRefreshDeferred = (state, subscriptionId) =>
   state.serverActivity.deferredRefreshes[subscriptionId] === true;
+
+/** The entries that the last refresh since launch could not use, or null. */
+export const selectSkippedEntries = (state, subscriptionId) =>
+  state.serverActivity.skippedBySubscriptionId[subscriptionId] ?? null;
 
 export const selectLatencyTest = state => state.serverActivity.latencyTest;
 

@@ -1,0 +1,57 @@
+import { createFakeTunnel } from '../../../dev/tunnel/createFakeTunnel';
+import { saveLatencyResults } from '../../../src/store/latencies';
+import {
+  cancelLatencyTest,
+  selectIsLatencyPending,
+  selectIsTesting,
+  selectTestProgress,
+  testServers,
+} from '../../../src/store/latencyTests';
+import { createTestStore } from '../../support/createTestStore';
+import { addServers } from '../../support/serverFixtures';
+
+async function createStoreWithServers({ testLatencies, isOnline = true }) {
+  const { store } = await createTestStore({
+    tunnel: { ...createFakeTunnel(), testLatencies },
+    network: { isOnline: async () => isOnline },
+  });
+  const servers = await addServers(store, ['A', 'B']);
+  return { store, serverIds: servers.map(server => server.id) };
+}
+
+test('a server is pending until its own result arrives', async () => {
+  const { store, serverIds } = await createStoreWithServers({
+    testLatencies: () => new Promise(() => {}),
+  });
+  store.dispatch(testServers(serverIds));
+  await store.dispatch(
+    saveLatencyResults([
+      { memberId: serverIds[0], latencyMs: 20, testedAt: Date.now() },
+    ]),
+  );
+  const state = store.getState();
+  expect(serverIds.map(id => selectIsLatencyPending(state, id))).toEqual([
+    false,
+    true,
+  ]);
+  expect(selectTestProgress(state)).toBe(0.5);
+});
+
+test('a test that is cancelled at once never reaches the tunnel', async () => {
+  const testLatencies = jest.fn();
+  const { store, serverIds } = await createStoreWithServers({ testLatencies });
+  const test = store.dispatch(testServers(serverIds));
+  await store.dispatch(cancelLatencyTest());
+  await test;
+  expect(testLatencies).not.toHaveBeenCalled();
+});
+
+test('a test is refused while offline', async () => {
+  const { store, serverIds } = await createStoreWithServers({
+    isOnline: false,
+  });
+  await expect(store.dispatch(testServers(serverIds))).rejects.toMatchObject({
+    code: 'servers.errors.testOffline',
+  });
+  expect(selectIsTesting(store.getState())).toBe(false);
+});
