@@ -1,4 +1,5 @@
 import dgram from 'node:dgram';
+import { once } from 'node:events';
 import fs from 'node:fs';
 import http from 'node:http';
 import net from 'node:net';
@@ -16,7 +17,7 @@ const DATAGRAM_TIMEOUT_MS = 5000;
  * @prop {Object<string, string>} [headers]
  * @prop {string|Buffer} [body]
  * @prop {string} [appPackage] - the app that the request appears to come from
- * @prop {number} [timeoutMs] - the longest wait for the next data
+ * @prop {number} [timeoutMs] - the longest wait for the response's headers
  */
 
 /**
@@ -28,15 +29,18 @@ export function createProxyClient({ proxyAddress, caPath }) {
   const ca = fs.readFileSync(caPath);
   const [proxyHost, proxyPort] = proxyAddress.split(':');
 
-  function connectToProxy(command, destination, { appPackage, timeoutMs }) {
+  async function connectToProxy(command, destination, appPackage) {
     const login = appPackage && { userId: appPackage, password: 'unused' };
-    return SocksClient.createConnection({
+    const client = new SocksClient({
       proxy: { type: 5, host: proxyHost, port: Number(proxyPort), ...login },
       command,
       destination,
-      timeout: timeoutMs,
+      timeout: REQUEST_TIMEOUT_MS,
       set_tcp_nodelay: true,
     });
+    client.connect();
+    const [connection] = await once(client, 'established');
+    return connection;
   }
 
   /** @returns {Promise<http.IncomingMessage>} */
@@ -49,15 +53,17 @@ export function createProxyClient({ proxyAddress, caPath }) {
     const { socket } = await connectToProxy(
       'connect',
       { host, port: port ?? (isHttps ? 443 : 80) },
-      { appPackage, timeoutMs },
+      appPackage,
     );
     const servername = net.isIP(host) ? undefined : host;
     const connection = isHttps
       ? tls.connect({ socket, host, servername, ca })
       : socket;
-    connection.setTimeout(timeoutMs, () =>
-      connection.destroy(new Error(`${url} was idle for ${timeoutMs} ms`)),
-    );
+    const timer = setTimeout(() => {
+      connection.destroy(
+        new Error(`No response from ${url} within ${timeoutMs} ms`),
+      );
+    }, timeoutMs);
     return new Promise((resolve, reject) => {
       http
         .request({
@@ -69,7 +75,7 @@ export function createProxyClient({ proxyAddress, caPath }) {
         .on('response', resolve)
         .on('error', reject)
         .end(body);
-    });
+    }).finally(() => clearTimeout(timer));
   }
 
   /**
@@ -115,7 +121,7 @@ export function createProxyClient({ proxyAddress, caPath }) {
     const { socket: association, remoteHost: relay } = await connectToProxy(
       'associate',
       { host: '0.0.0.0', port: 0 },
-      { appPackage, timeoutMs },
+      appPackage,
     );
     const frame = SocksClient.createUDPFrame({
       remoteHost: destination,

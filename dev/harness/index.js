@@ -1,4 +1,4 @@
 export { buildPrograms } from './buildPrograms';
 export { startDaemon } from './startDaemon';
-export { startTestbed } from './startTestbed';
+export { listTestbedServers, startTestbed } from './startTestbed';
 export { waitUntil } from './waitUntil';

@@ -1,3 +1,6 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+import { PROGRAM_DIRECTORY } from './buildPrograms';
 import { createRpcClient } from './createRpcClient';
 import { startProgram } from './startProgram';
 
@@ -108,4 +111,14 @@ export async function startTestbed({
     reset: () => callTestbed('Reset'),
     stop: program.stop,
   };
+}
+
+/**
+ * Lists the servers synchronously, so that a test file can declare a test for each.
+ * @returns {{name: string, carriesUdp: boolean}[]}
+ */
+export function listTestbedServers() {
+  const output = execFileSync(path.join(PROGRAM_DIRECTORY, 'testbed'));
+  const servers = Object.values(JSON.parse(output).servers);
+  return servers.map(({ name, carriesUdp }) => ({ name, carriesUdp }));
 }

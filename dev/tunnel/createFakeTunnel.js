@@ -14,6 +14,7 @@ import {
   getFinalRoute,
   getGroupStates,
   getLatencyResult,
+  resolveServer,
 } from './fakeTunnelQueries';
 
 const NO_EXIT = { exitIp: '', exitCountry: '' };
@@ -75,11 +76,15 @@ export function createFakeTunnel() {
     updateStatus({ status: 'disconnected', enabled: false, failure });
   }
 
+  function failStart(failure) {
+    updateStatus({ status: 'error', enabled: false, failure });
+  }
+
   function startTunnel() {
     if (!config) {
-      stopTunnel({ code: 'no-config', detail: 'no config is saved' });
+      failStart({ code: 'no-config', detail: 'no config is saved' });
     } else if (!willGrantPermission) {
-      stopTunnel({ code: 'permission', detail: 'VPN permission is missing' });
+      failStart({ code: 'permission', detail: 'VPN permission is missing' });
     } else if (!state.status.enabled) {
       updateStatus({ status: 'connecting', enabled: true, failure: null });
       updateStatus({ status: 'connected' });
@@ -93,7 +98,12 @@ export function createFakeTunnel() {
     },
     stop: async () => stopTunnel(),
     setConfig: async newConfig => applyConfig(newConfig),
-    switchTarget: async id => applyConfig({ ...config, selectedTargetId: id }),
+    async switchTarget(id) {
+      if (!config || !resolveServer(config, id)) {
+        throw new Error(`target "${id}" is not in the config`);
+      }
+      applyConfig({ ...config, selectedTargetId: id });
+    },
     stats: async () =>
       isCarryingTraffic(state.status)
         ? FAKE_RATES[rateIndex++ % FAKE_RATES.length]

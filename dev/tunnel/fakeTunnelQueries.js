@@ -5,7 +5,7 @@ function getActiveMemberId(group) {
   return (group.type === 'select' && group.selectedId) || group.memberIds[0];
 }
 
-function resolveServer(config, targetId) {
+export function resolveServer(config, targetId) {
   const group = config.groups.find(({ id }) => id === targetId);
   return group
     ? resolveServer(config, getActiveMemberId(group))
