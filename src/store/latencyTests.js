@@ -5,20 +5,21 @@ import {
   latencyTestStarted,
   selectLatencyTest,
 } from './serverActivity';
+import { selectGroupsById, selectSettings } from './selectors';
 import { syncTunnelConfig } from './tunnelConfig';
-import { selectSettings } from './selectors';
 
 const LATENCY_TIMEOUT_MS = 5000;
 
 /**
- * Tests `serverIds`, connected or not. The results stream into
- * `state.latencies` as the tunnel's `latency` events.
+ * Tests servers, and the servers within groups, connected or not. The results
+ * stream into `state.latencies` as the tunnel's `latency` events.
  */
-export function testServers(serverIds) {
+export function testTargets(targetIds) {
   return async (dispatch, getState, { device }) => {
     if (selectLatencyTest(getState())) {
       await dispatch(cancelLatencyTest());
     }
+    const serverIds = expandGroups(selectGroupsById(getState()), targetIds);
     const latencyTest = { serverIds, startedAt: Date.now() };
     const isCurrentTest = () => selectLatencyTest(getState()) === latencyTest;
     dispatch(latencyTestStarted(latencyTest));
@@ -42,6 +43,15 @@ export function testServers(serverIds) {
       }
     }
   };
+}
+
+function expandGroups(groupsById, targetIds) {
+  const ids = new Set(targetIds);
+  // A Set's iterator also visits the entries that the loop adds.
+  for (const id of ids) {
+    groupsById.get(id)?.memberIds.forEach(memberId => ids.add(memberId));
+  }
+  return [...ids].filter(id => !groupsById.has(id));
 }
 
 export function cancelLatencyTest() {

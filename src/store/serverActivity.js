@@ -53,6 +53,9 @@ export const selectRefreshRequestId = (state, subscriptionId) =>
 export const selectIsRefreshing = (state, subscriptionId) =>
   selectRefreshRequestId(state, subscriptionId) !== null;
 
+export const selectIsAnyRefreshing = state =>
+  Object.keys(state.serverActivity.refreshRequestIds).length > 0;
+
 export const selectIsRefreshDeferred = (state, subscriptionId) =>
   state.serverActivity.deferredRefreshes[subscriptionId] === true;
 

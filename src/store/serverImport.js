@@ -1,5 +1,7 @@
 import { getServerIdentity } from '../formats/protocols';
 import { parseServerList } from '../formats/servers';
+import { AppError } from '../utils/AppError';
+import { MAX_INPUT_BYTES, MAX_INPUT_MEGABYTES } from '../utils/limits';
 import { runInSlices } from '../utils/timeSlicing';
 import { selectConfiguration } from './selectors';
 import { addManualServers } from './servers';
@@ -10,15 +12,47 @@ import { addSubscriptions } from './subscriptions';
  * @prop {import('../types/configuration').ServerDraft[]} servers
  * @prop {{url: string, name: ?string}[]} subscriptions
  *
- * @typedef {Object} ImportProblems
- * @prop {import('../types/formats').LineProblem[]} skipped
- * @prop {{name: string, storedName: string}[]} duplicates - of stored servers and subscriptions
- *
- * @typedef {ImportSelection & ImportProblems} ImportPreview
+ * @typedef {{name: string, storedName: string}} Duplicate - of a stored server or subscription
+ * @typedef {import('../types/formats').LineProblem | Duplicate} SkippedEntry
+ * @typedef {ImportSelection & {skipped: SkippedEntry[]}} ImportPreview
  */
 
 /** The parser also lists these lines in `subscriptions`, which the preview offers. */
 const SUBSCRIPTION_REASONS = ['subscription-url', 'proxy-provider'];
+
+/**
+ * @param {'paste'|'file'} source
+ * @returns a thunk that resolves to the text, or to null if the user picks no file
+ */
+export function readImportText(source) {
+  return (dispatch, getState, { device }) =>
+    source === 'paste' ? readClipboardText(device) : readFileText(device);
+}
+
+async function readClipboardText({ clipboard }) {
+  const text = await clipboard.readText();
+  if (text === '') {
+    throw new AppError('import.emptyClipboard');
+  }
+  return text;
+}
+
+async function readFileText({ files }) {
+  const file = await files.pickFile();
+  if (!file) {
+    return null;
+  }
+  if (file.size > MAX_INPUT_BYTES) {
+    throw new AppError('errors.limit.inputSize', {
+      megabytes: MAX_INPUT_MEGABYTES,
+    });
+  }
+  const text = await file.readText();
+  if (text === '') {
+    throw new AppError('import.emptyFile');
+  }
+  return text;
+}
 
 /**
  * Parses `text` without blocking the UI. It stores and downloads nothing.
@@ -59,13 +93,17 @@ export function* buildImportPreview(text, configuration) {
     configuration.subscriptions,
     subscription => subscription.url,
   );
+  const lineProblems = parsed.skipped.filter(
+    ({ reason }) => !SUBSCRIPTION_REASONS.includes(reason),
+  );
   return {
     servers: servers.newEntries,
     subscriptions: subscriptions.newEntries,
-    skipped: parsed.skipped.filter(
-      ({ reason }) => !SUBSCRIPTION_REASONS.includes(reason),
-    ),
-    duplicates: [...subscriptions.duplicates, ...servers.duplicates],
+    skipped: [
+      ...subscriptions.duplicates,
+      ...servers.duplicates,
+      ...lineProblems,
+    ],
   };
 }
 

@@ -70,13 +70,10 @@ export function filterSections(sections, query) {
   if (words.length === 0) {
     return sections;
   }
-  function isMatch(target) {
+  return keepTargets(sections, target => {
     const searchText = getSearchText(target);
     return words.every(word => searchText.includes(word));
-  }
-  return sections
-    .map(section => ({ ...section, targets: section.targets.filter(isMatch) }))
-    .filter(section => section.targets.length > 0);
+  });
 }
 
 const UNTESTED_RANK = Number.MAX_SAFE_INTEGER - 1;
@@ -130,4 +127,18 @@ export function getServerIds(sections) {
   return sections
     .filter(section => section.kind !== 'groups')
     .flatMap(section => section.targets.map(server => server.id));
+}
+
+/** @returns {Section[]} without the group `groupId` and without empty sections */
+export function omitGroup(sections, groupId) {
+  return keepTargets(sections, target => target.id !== groupId);
+}
+
+function keepTargets(sections, predicate) {
+  return sections
+    .map(section => ({
+      ...section,
+      targets: section.targets.filter(predicate),
+    }))
+    .filter(section => section.targets.length > 0);
 }

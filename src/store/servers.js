@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { assertServerCount } from '../formats/inputLimit';
 import { getServerIdentity, normalizeServer } from '../formats/protocols';
 import { isNoticeName } from '../formats/servers/notices';
@@ -37,8 +38,8 @@ export function addManualServers(drafts) {
 }
 
 /**
- * Saves the editor's validated values. A subscription's server keeps its id and
- * moves to Manual, where a refresh cannot overwrite the edit.
+ * Saves the editor's validated values. A subscription's server, if it changes,
+ * keeps its id and moves to Manual, where a refresh cannot overwrite the edit.
  * @param {?string} serverId - null, or a deleted server's id, adds a server
  * @param {ServerDraft} values
  */
@@ -50,6 +51,9 @@ export function saveServer(serverId, values) {
     if (!storedServer) {
       assertNotDuplicate(state, draft);
       await dispatch(addManualServers([draft]));
+      return;
+    }
+    if (isEqual({ ...storedServer, ...draft }, storedServer)) {
       return;
     }
     const server = {

@@ -5,7 +5,7 @@ import {
   selectIsLatencyPending,
   selectIsTesting,
   selectTestProgress,
-  testServers,
+  testTargets,
 } from '../../../src/store/latencyTests';
 import { createTestStore } from '../../support/createTestStore';
 import { addServers } from '../../support/serverFixtures';
@@ -23,7 +23,7 @@ test('a server is pending until its own result arrives', async () => {
   const { store, serverIds } = await createStoreWithServers({
     testLatencies: () => new Promise(() => {}),
   });
-  store.dispatch(testServers(serverIds));
+  store.dispatch(testTargets(serverIds));
   await store.dispatch(
     saveLatencyResults([
       { memberId: serverIds[0], latencyMs: 20, testedAt: Date.now() },
@@ -40,7 +40,7 @@ test('a server is pending until its own result arrives', async () => {
 test('a test that is cancelled at once never reaches the tunnel', async () => {
   const testLatencies = jest.fn();
   const { store, serverIds } = await createStoreWithServers({ testLatencies });
-  const test = store.dispatch(testServers(serverIds));
+  const test = store.dispatch(testTargets(serverIds));
   await store.dispatch(cancelLatencyTest());
   await test;
   expect(testLatencies).not.toHaveBeenCalled();
@@ -50,7 +50,7 @@ test('a test is refused while offline', async () => {
   const { store, serverIds } = await createStoreWithServers({
     isOnline: false,
   });
-  await expect(store.dispatch(testServers(serverIds))).rejects.toMatchObject({
+  await expect(store.dispatch(testTargets(serverIds))).rejects.toMatchObject({
     code: 'servers.errors.testOffline',
   });
   expect(selectIsTesting(store.getState())).toBe(false);

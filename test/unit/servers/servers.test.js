@@ -71,7 +71,7 @@ describe('previewImport', () => {
     const text = `${createLink('Copy', { host: 'a.example.com' })}\n${createLink('B')}`;
     expect(await store.dispatch(previewImport(text))).toMatchObject({
       servers: [{ name: 'B' }],
-      duplicates: [{ name: 'Copy', storedName: 'A' }],
+      skipped: [{ name: 'Copy', storedName: 'A' }],
     });
   });
 
@@ -97,7 +97,7 @@ describe('previewImport', () => {
     expect(await store.dispatch(previewImport(SUBSCRIPTION_URL))).toMatchObject(
       {
         subscriptions: [],
-        duplicates: [{ storedName: 'Acme' }],
+        skipped: [{ storedName: 'Acme' }],
       },
     );
   });

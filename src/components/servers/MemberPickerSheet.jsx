@@ -1,0 +1,124 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  filterSections,
+  flattenSections,
+  getItemKind,
+  omitGroup,
+  selectSections,
+} from '../../store/serverList';
+import { SPACING } from '../../utils/theme';
+import ActionButton from '../ActionButton';
+import CardList from '../CardList';
+import ChoiceRow from '../ChoiceRow';
+import EmptyState from '../EmptyState';
+import Panel from '../Panel';
+import SearchField from '../SearchField';
+import Sheet from '../Sheet';
+import TargetAvatar from '../TargetAvatar';
+import { describeTarget, getSectionName } from './labels';
+import useScrollReset from './useScrollReset';
+
+/**
+ * Checks a group's members. A section's checkbox covers all its rows that match
+ * the search. New members are appended in the order that they are checked.
+ */
+export default function MemberPickerSheet({
+  groupId,
+  memberIds,
+  onChange,
+  onDismiss,
+}) {
+  const { t } = useTranslation();
+  const sections = useSelector(selectSections);
+  const [searchText, setSearchText] = useState('');
+  const query = useDeferredValue(searchText.trim());
+  const listRef = useScrollReset(query);
+  const checkedIds = useMemo(() => new Set(memberIds), [memberIds]);
+  const items = useMemo(
+    () => flattenSections(filterSections(omitGroup(sections, groupId), query)),
+    [groupId, query, sections],
+  );
+
+  function getCheckboxProps(targets) {
+    const isChecked = targets.every(({ id }) => checkedIds.has(id));
+    function toggleTargets() {
+      const ids = new Set(memberIds);
+      targets.forEach(({ id }) => (isChecked ? ids.delete(id) : ids.add(id)));
+      onChange([...ids]);
+    }
+    return {
+      isChecked,
+      onPress: toggleTargets,
+      role: 'checkbox',
+      titleLines: 2,
+    };
+  }
+
+  function renderItem({ item }) {
+    if (item.targets) {
+      return (
+        <ChoiceRow
+          subtitle={t(
+            query
+              ? 'servers.groupEditor.allMatches'
+              : 'servers.groupEditor.all',
+            { count: item.targets.length },
+          )}
+          title={getSectionName(t, item)}
+          {...getCheckboxProps(item.targets)}
+        />
+      );
+    }
+    return (
+      <Panel>
+        <ChoiceRow
+          leading={<TargetAvatar target={item} />}
+          subtitle={describeTarget(t, item)}
+          title={item.name}
+          {...getCheckboxProps([item])}
+        />
+      </Panel>
+    );
+  }
+
+  return (
+    <Sheet
+      isFullHeight
+      onDismiss={onDismiss}
+      title={t('servers.groupEditor.chooseMembers')}
+      visible>
+      <SearchField
+        label={t('common.searchTargets')}
+        onChangeText={setSearchText}
+        value={searchText}
+      />
+      <CardList
+        ref={listRef}
+        data={items}
+        getItemType={getItemKind}
+        keyExtractor={item => item.id}
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            message={t('servers.noMatches.message')}
+            title={t('servers.noMatches.title')}
+          />
+        }
+        renderItem={renderItem}
+      />
+      <ActionButton
+        label={t('servers.groupEditor.done', { count: memberIds.length })}
+        mode="contained"
+        onPress={onDismiss}
+        style={styles.done}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  done: { margin: SPACING.medium },
+});

@@ -1,0 +1,24 @@
+import { PROTOCOLS } from '../../formats/protocols';
+
+/** @returns {string} technical names only, such as 'VLESS · REALITY · grpc' */
+export function describeServer({ protocol, params }) {
+  return [
+    PROTOCOLS[protocol].label,
+    params.reality && 'REALITY',
+    params.transport !== 'tcp' && params.transport,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** A server's protocol or a group's type. */
+export function describeTarget(t, target) {
+  return target.memberIds
+    ? t(`common.groupTypes.${target.type}`)
+    : describeServer(target);
+}
+
+/** @param {import('../../store/serverList').Section} section */
+export function getSectionName(t, section) {
+  return section.subscription?.name ?? t(`servers.sections.${section.kind}`);
+}

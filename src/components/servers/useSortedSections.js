@@ -1,0 +1,32 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import useSetting from '../../hooks/useSetting';
+import { selectIsTesting } from '../../store/latencyTests';
+import { selectSections, sortSectionsByLatency } from '../../store/serverList';
+
+/**
+ * The sections in the user's chosen order. Sorting uses a snapshot of the
+ * latencies, so that streamed results never move a row. The snapshot is taken
+ * when the tab gains focus, sorting is switched on, or a test ends.
+ */
+export default function useSortedSections() {
+  const store = useStore();
+  const sections = useSelector(selectSections);
+  const isTesting = useSelector(selectIsTesting);
+  const [isSorted] = useSetting('sortServersByLatency');
+  const [latencies, setLatencies] = useState(store.getState().latencies);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isSorted && !isTesting) {
+        setLatencies(store.getState().latencies);
+      }
+    }, [isSorted, isTesting, store]),
+  );
+
+  return useMemo(
+    () => (isSorted ? sortSectionsByLatency(sections, latencies) : sections),
+    [isSorted, latencies, sections],
+  );
+}

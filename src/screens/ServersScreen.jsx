@@ -1,0 +1,77 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import ActionButton from '../components/ActionButton';
+import EmptyState from '../components/EmptyState';
+import Screen from '../components/Screen';
+import AddButton from '../components/servers/AddButton';
+import ServerList from '../components/servers/ServerList';
+import ServerToolbar from '../components/servers/ServerToolbar';
+import useSortedSections from '../components/servers/useSortedSections';
+import useRunThunk from '../hooks/useRunThunk';
+import {
+  cancelLatencyTest,
+  selectIsTesting,
+  selectTestProgress,
+  testTargets,
+} from '../store/latencyTests';
+import { selectServers } from '../store/selectors';
+import { selectIsAnyRefreshing } from '../store/serverActivity';
+import { filterSections, getServerIds } from '../store/serverList';
+import { TAB_ICONS } from '../utils/theme';
+
+export default function ServersScreen() {
+  const { t } = useTranslation();
+  const runThunk = useRunThunk();
+  const sections = useSortedSections();
+  const hasServers = useSelector(state => selectServers(state).length > 0);
+  const isRefreshing = useSelector(selectIsAnyRefreshing);
+  const isTesting = useSelector(selectIsTesting);
+  const testProgress = useSelector(selectTestProgress);
+  const [searchText, setSearchText] = useState('');
+  const query = useDeferredValue(searchText.trim());
+  const matchingSections = useMemo(
+    () => filterSections(sections, query),
+    [query, sections],
+  );
+
+  function toggleTest() {
+    runThunk(
+      isTesting ? cancelLatencyTest() : testTargets(getServerIds(sections)),
+    );
+  }
+
+  return (
+    <Screen
+      actions={
+        hasServers && (
+          <ActionButton
+            icon={isTesting ? 'stop-circle-outline' : 'speedometer'}
+            label={t(isTesting ? 'servers.stopTest' : 'servers.testAll')}
+            onPress={toggleTest}
+          />
+        )
+      }
+      isLoading={isTesting || isRefreshing}
+      progress={testProgress}
+      tabIcon={TAB_ICONS.Servers}
+      title={t('common.tabs.Servers')}>
+      {sections.length === 0 ? (
+        <EmptyState
+          icon="server-plus"
+          message={t('servers.empty.message')}
+          title={t('servers.empty.title')}
+        />
+      ) : (
+        <>
+          <ServerToolbar
+            onChangeSearchText={setSearchText}
+            searchText={searchText}
+          />
+          <ServerList query={query} sections={matchingSections} />
+        </>
+      )}
+      <AddButton canAddGroup={hasServers} />
+    </Screen>
+  );
+}
