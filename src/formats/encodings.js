@@ -1,15 +1,22 @@
 import { atob, btou } from 'js-base64';
+import { splitOnce } from './text';
 
 /**
  * Converts base64 in either alphabet, line-wrapped, or with missing, surplus or
  * percent-encoded padding, to the standard padded form.
  */
 export function normalizeBase64(text) {
-  const digits = text
-    .replace(/[\s=]+|%3d/gi, '')
-    .replace(/-|%2b/gi, '+')
-    .replace(/_|%2f/gi, '/');
-  return digits.padEnd(Math.ceil(digits.length / 4) * 4, '=');
+  const { head: digits, tail: padding } = splitOnce(
+    text.replace(/%(?:2b|2f|3d)/gi, decodeURIComponent).replace(/\s+/g, ''),
+    '=',
+  );
+  // Digits after padding are a second value, which must not be joined on.
+  return /[^=]/.test(padding)
+    ? text
+    : digits
+        .replaceAll('-', '+')
+        .replaceAll('_', '/')
+        .padEnd(Math.ceil(digits.length / 4) * 4, '=');
 }
 
 function decodeStandardBase64(text) {

@@ -53,3 +53,13 @@ export function parseJson(text, reviver) {
 export function isMapping(value) {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
+
+/** @returns {string} a scalar or a list of scalars as text, and '' for the rest */
+export function toText(value) {
+  if (typeof value !== 'object') {
+    return `${value ?? ''}`;
+  }
+  return Array.isArray(value)
+    ? value.filter(item => typeof item !== 'object').join(',')
+    : '';
+}

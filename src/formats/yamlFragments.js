@@ -1,4 +1,4 @@
-import { isAlias, isMap, isScalar, parseDocument } from 'yaml';
+import { Composer, Lexer, Parser, isAlias, isMap, isScalar } from 'yaml';
 import { isMapping } from './text';
 
 /** Scalars stay source text: `0123` and `1e10` are passwords, not numbers. */
@@ -7,7 +7,7 @@ const YAML_OPTIONS = {
   customTags: ['null'],
   resolveKnownTags: false,
   uniqueKeys: false,
-  prettyErrors: false,
+
   logLevel: 'error',
 };
 
@@ -17,16 +17,35 @@ const MAX_FRAGMENT_LENGTH = 512 * 1024;
 /** Bounds the characters that all the aliases of one file expand to. */
 const MAX_ALIASED_LENGTH = 20_000_000;
 
+/** Bounds the memory of one file's values. A server has about five. */
+const MAX_COLLECTION_COUNT = 500_000;
+
+/** The library composes recursively, and can exhaust the stack fatally. */
+export const MAX_NESTING_DEPTH = 64;
+
+function* parseTokens(fragment) {
+  const parser = new Parser();
+  for (const lexeme of new Lexer().lex(fragment)) {
+    yield* parser.next(lexeme);
+    if (parser.stack.length > MAX_NESTING_DEPTH) {
+      throw new Error('YAML nesting exceeds MAX_NESTING_DEPTH');
+    }
+  }
+  yield* parser.end();
+}
+
 /**
  * Creates a parser for consecutive fragments of one YAML file. The library's
  * `toJS` resolves aliases only within a document, so nodes are converted here,
  * with the anchors of earlier fragments.
- * @returns {(fragment: string) => *} returns undefined for invalid YAML
+ * `parseFragment` returns undefined for invalid YAML. `defineAnchor` names a list
+ * that was parsed in several fragments.
  */
 export function createFragmentParser() {
   const anchors = new Map();
   let expandedLength = 0;
   let aliasedLength = 0;
+  let collectionCount = 0;
 
   function resolveAlias(name) {
     const anchor = anchors.get(name);
@@ -41,7 +60,7 @@ export function createFragmentParser() {
   function convertMapping(node) {
     const mapping = Object.create(null);
     node.items.forEach(pair => {
-      mapping[convertNode(pair.key)] = convertNode(pair.value);
+      mapping[convertNode(pair.key) ?? ''] = convertNode(pair.value);
       if ('<<' in mapping) {
         const sources = [mapping['<<']].flat().filter(isMapping);
         delete mapping['<<'];
@@ -56,6 +75,7 @@ export function createFragmentParser() {
       expandedLength += node.source.length;
       return node.value;
     }
+    collectionCount++;
     return isMap(node) ? convertMapping(node) : node.items.map(convertNode);
   }
 
@@ -74,17 +94,31 @@ export function createFragmentParser() {
     return value;
   }
 
-  return function parseFragment(fragment) {
-    if (fragment.length > MAX_FRAGMENT_LENGTH) {
+  function parseFragment(fragment) {
+    if (
+      fragment.length > MAX_FRAGMENT_LENGTH ||
+      collectionCount > MAX_COLLECTION_COUNT
+    ) {
       return undefined;
     }
     try {
-      const { contents, errors } = parseDocument(fragment, YAML_OPTIONS);
-      return errors.length === 0 ? convertNode(contents) : undefined;
+      const documents = [
+        ...new Composer(YAML_OPTIONS).compose(parseTokens(fragment)),
+      ];
+      const isValid =
+        documents.length === 1 && documents[0].errors.length === 0;
+      return isValid ? convertNode(documents[0].contents) : undefined;
     } catch {
       return undefined;
     }
-  };
+  }
+
+  function defineAnchor(name, value, sourceLength) {
+    // Overestimates: the aliases inside `value` are among those counted so far.
+    anchors.set(name, { value, length: sourceLength + aliasedLength });
+  }
+
+  return { parseFragment, defineAnchor };
 }
 
 function mergeMissingKeys(mapping, source) {

@@ -1,12 +1,14 @@
 // Finds a YAML file's top-level sections and their list items without parsing.
 import { CST, Lexer } from 'yaml';
 import { visitLines } from './text';
+import { MAX_NESTING_DEPTH } from './yamlFragments';
 
 /**
  * @typedef {{line: number, start: number, end: number}} TextRange
  *
  * @typedef {Object} SectionFields
  * @prop {string} key - lower-case
+ * @prop {string} [anchor] - the name of the value's anchor
  * @prop {number} valueStart - the offset after the key's colon
  * @prop {?('block'|'flow'|'other')} style - 'block' and 'flow' are sequences;
  *   null is an empty section
@@ -16,7 +18,7 @@ import { visitLines } from './text';
  */
 
 const SECTION_KEY = /^(["']?)([^\s"'#:{[-][^"':]{0,255})\1 *:(?=\s|$)/;
-const ANCHOR_AND_COMMENT = /^\s*(?:&\S+\s*)?(?:#.*)?/;
+const ANCHOR_AND_COMMENT = /^\s*(?:&(\S+)\s*)?(?:#.*)?/;
 const CONTROL_TOKENS = new Set([CST.DOCUMENT, CST.FLOW_END, CST.SCALAR]);
 
 /** Bounds the outline's memory. Both lie past every limit of the app. */
@@ -64,9 +66,13 @@ export function* outlineSections(text) {
       const match = isDocumentMarker ? null : SECTION_KEY.exec(content);
       if (match || isDocumentMarker) {
         const keyLength = match ? match[0].length : content.length;
-        const value = content.slice(keyLength).replace(ANCHOR_AND_COMMENT, '');
+        const [properties, anchor] = ANCHOR_AND_COMMENT.exec(
+          content.slice(keyLength),
+        );
+        const value = content.slice(keyLength + properties.length);
         section = {
           key: match ? match[2].trim().toLowerCase() : '',
+          anchor,
           line,
           start,
           end: text.length,
@@ -102,9 +108,10 @@ export function* outlineSections(text) {
 
 /**
  * Finds the items of a section written as `key: [a, b]`.
+ * @param {(count: number) => void} [onItemCount] - called for each new item
  * @returns {Generator<undefined, TextRange[]>} no items if it is never closed
  */
-export function* outlineFlowItems(text, section) {
+export function* outlineFlowItems(text, section, onItemCount) {
   const items = [];
   let item = null;
   let { line, valueStart: offset } = section;
@@ -112,6 +119,9 @@ export function* outlineFlowItems(text, section) {
   for (const token of new Lexer().lex(text.slice(offset, section.end))) {
     if (CONTROL_TOKENS.has(token)) {
       continue;
+    }
+    if (depth > MAX_NESTING_DEPTH) {
+      break;
     }
     const end = offset + token.length;
     if (depth === 1 && token === ']') {
@@ -124,6 +134,7 @@ export function* outlineFlowItems(text, section) {
       if (!item) {
         item = { line, start: offset, end };
         items.push(item);
+        onItemCount?.(items.length);
       }
       item.end = end;
     }

@@ -30,7 +30,7 @@ export function* parseYamlSections(rawText, keys, { onItemCount } = {}) {
   const text = normalizeText(rawText);
   const outlines = yield* omitProgress(outlineSections(text));
   const lastOutline = outlines.findLast(({ key }) => keys.includes(key));
-  const parseFragment = createFragmentParser();
+  const { parseFragment, defineAnchor } = createFragmentParser();
   const sections = {};
   for (const outline of outlines.slice(0, outlines.indexOf(lastOutline) + 1)) {
     const isRequested = keys.includes(outline.key);
@@ -38,7 +38,11 @@ export function* parseYamlSections(rawText, keys, { onItemCount } = {}) {
       continue;
     }
     if (outline.style === 'flow') {
-      outline.items = yield* outlineFlowItems(text, outline);
+      outline.items = yield* outlineFlowItems(
+        text,
+        outline,
+        isRequested ? onItemCount : undefined,
+      );
     }
     // The lists of a repeated key are joined.
     const section = isRequested
@@ -50,6 +54,13 @@ export function* parseYamlSections(rawText, keys, { onItemCount } = {}) {
     const context = { text, outline, section, parseFragment };
     if (outline.items.length > 0) {
       yield* parseItems(context);
+      if (outline.anchor) {
+        defineAnchor(
+          outline.anchor,
+          section.value,
+          outline.end - outline.start,
+        );
+      }
     } else {
       parseWholeSection(context);
       yield outline.end / text.length;
@@ -120,7 +131,8 @@ function* parseItems(context) {
 function readLiteralItems(text, items) {
   const values = [];
   for (const { start, end } of items) {
-    const match = LITERAL_ITEM.exec(text.slice(start, end));
+    const match =
+      end - start <= BATCH_LENGTH && LITERAL_ITEM.exec(text.slice(start, end));
     if (!match) {
       return null;
     }

@@ -2,17 +2,13 @@ import { LOGIN_FIELDS, LOGIN_USERINFO } from './shared/credentials';
 import { defineProtocol } from './shared/defineProtocol';
 import { HEADERS_FIELD, toHeaderObject } from './shared/httpRequest';
 import { buildSingBoxOutbound } from './shared/singBoxOutbound';
-import { TLS_FIELD, TLS_OPTION_FIELDS } from './shared/tlsFields';
+import {
+  TLS_FIELD,
+  TLS_OPTION_FIELDS,
+  createTlsReader,
+} from './shared/tlsFields';
 
-function readTls(params, options, typeName) {
-  const security = options.get('security')?.toLowerCase() ?? 'none';
-  if (typeName === 'https' || security === 'tls') {
-    params.tls = true;
-  }
-  return security === 'tls' || security === 'none'
-    ? null
-    : { reason: 'unsupported-option', detail: 'security' };
-}
+const readTls = createTlsReader('https');
 
 export default defineProtocol({
   key: 'http',

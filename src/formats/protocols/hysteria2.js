@@ -9,6 +9,7 @@ import {
 } from './shared/tlsFields';
 
 const MIN_HOP_INTERVAL_SEC = 5;
+const HOP_INTERVAL = /^\d{1,9}(?:-\d+)?s?$/;
 const PORT_LIST = /^\d+(?:-\d+)?(?:,\d+(?:-\d+)?){0,63}$/;
 const BANDWIDTH = /^(\d{1,6}(?:\.\d+)?) ?([kmg])(?:(b)(?:ps)?)?$/i;
 const MEGABITS_BY_PREFIX = { k: 0.001, m: 1, g: 1000 };
@@ -72,7 +73,7 @@ export default defineProtocol({
       conf: ['port-hopping-interval', 'hop-interval'],
       appliesTo: params => params.ports,
       normalize: value =>
-        /^\d{1,9}s$/.test(value) ? parseInt(value, 10) : value || '',
+        (HOP_INTERVAL.test(value) ? parseInt(value, 10) : value) || '',
       isValid: seconds => seconds >= MIN_HOP_INTERVAL_SEC,
       invalidReason: 'hop-interval',
     },

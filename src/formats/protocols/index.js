@@ -1,3 +1,4 @@
+import { toText } from '../text';
 import http from './http';
 import hysteria2 from './hysteria2';
 import shadowsocks from './shadowsocks';
@@ -44,7 +45,7 @@ function normalizeParams(protocol, rawParams) {
   const { fieldsByKey } = protocol;
   const values = { ...protocol.defaultParams };
   for (const key in rawParams) {
-    const text = `${rawParams[key] ?? ''}`;
+    const text = toText(rawParams[key]);
     const value = text && (fieldsByKey.get(key)?.parseValue(text) ?? '');
     if (value !== '') {
       values[key] = value;
@@ -70,9 +71,9 @@ function normalizeParams(protocol, rawParams) {
  * @returns {ServerDraft} with the other properties of `draft`, such as its id
  */
 export function normalizeServer(draft) {
-  const host = normalizeHost(draft.host ?? '');
-  const port = parseInteger(`${draft.port ?? ''}`);
-  const name = draft.name?.replace(CONTROL_CHARACTERS, ' ').trim();
+  const host = normalizeHost(toText(draft.host));
+  const port = parseInteger(toText(draft.port));
+  const name = toText(draft.name).replace(CONTROL_CHARACTERS, ' ').trim();
   return {
     ...draft,
     name: name || formatAddress(host, port),

@@ -113,8 +113,8 @@ export default defineProtocol({
   ],
   link: {
     schemes: ['ss'],
-    readUserinfo(userinfo) {
-      const { head, tail } = splitUserinfo(userinfo);
+    readUserinfo(parts) {
+      const { head, tail } = splitUserinfo(parts);
       return { method: head, password: tail };
     },
     getUserinfoParts: ({ method, password }) =>
@@ -153,10 +153,12 @@ export default defineProtocol({
   },
   conf: {
     types: ['ss', 'shadowsocks', 'custom'],
-    positionals: ['method', 'password'],
+    positionals: ['method', 'password', 'obfs-name', 'obfs-host'],
     handledOptions: ['obfs'],
-    readOptions(params, options) {
-      const mode = options.get('obfs') ?? options.get('obfs-name') ?? 'none';
+    readOptions(params, options, typeName) {
+      // In the position of Loon's obfs name, Surge's `custom` has a module URL.
+      const obfsName = typeName === 'custom' ? null : options.get('obfs-name');
+      const mode = options.get('obfs') ?? obfsName ?? 'none';
       if (mode !== 'none') {
         params.plugin = 'obfs-local';
         params.pluginOptions = formatObfsOptions(

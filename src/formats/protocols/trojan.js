@@ -23,7 +23,8 @@ export default defineProtocol({
   fields: [
     PASSWORD_FIELD,
     ...TRANSPORT_FIELDS,
-    { ...TLS_FIELD, defaultValue: true },
+    // Clash, Surge and Loon use TLS for Trojan whatever their `tls` key says.
+    { ...TLS_FIELD, defaultValue: true, clash: [], conf: [] },
     ...SECURITY_FIELDS,
   ],
   link: {
@@ -32,8 +33,17 @@ export default defineProtocol({
     schemes: ['trojan'],
     defaultPorts: { trojan: 443 },
   },
-  clash: { ...STREAM_CLASH, types: ['trojan'] },
-  conf: { ...STREAM_CONF, types: ['trojan'], positionals: ['password'] },
+  clash: {
+    ...STREAM_CLASH,
+    types: ['trojan'],
+    handledOptions: TLS_FIELD.clash,
+  },
+  conf: {
+    ...STREAM_CONF,
+    types: ['trojan'],
+    positionals: ['password'],
+    handledOptions: [...STREAM_CONF.handledOptions, ...TLS_FIELD.conf],
+  },
   adjustParams: adjustStreamParams,
   findConflict: findStreamConflict,
   toOutbound(server) {

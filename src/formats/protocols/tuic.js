@@ -1,5 +1,8 @@
-import { splitOnce } from '../text';
-import { PASSWORD_FIELD, UUID_FIELD } from './shared/credentials';
+import {
+  PASSWORD_FIELD,
+  UUID_FIELD,
+  splitUserinfo,
+} from './shared/credentials';
 import { defineProtocol } from './shared/defineProtocol';
 import { buildSingBoxOutbound } from './shared/singBoxOutbound';
 import { FIXED_TLS_FIELD, TLS_OPTION_FIELDS } from './shared/tlsFields';
@@ -53,8 +56,8 @@ export default defineProtocol({
   ],
   link: {
     schemes: ['tuic'],
-    readUserinfo(userinfo) {
-      const { head, tail } = splitOnce(userinfo, ':');
+    readUserinfo(parts) {
+      const { head, tail } = splitUserinfo(parts);
       return { uuid: head, password: tail };
     },
     getUserinfoParts: ({ uuid, password }) => [uuid, password],

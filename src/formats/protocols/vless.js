@@ -93,9 +93,7 @@ export default defineProtocol({
     ...STREAM_LINK,
     schemes: ['vless'],
     // Shadowrocket writes `cipher:uuid`, where the cipher means nothing.
-    readUserinfo: userinfo => ({
-      uuid: userinfo.slice(userinfo.indexOf(':') + 1),
-    }),
+    readUserinfo: parts => ({ uuid: parts.at(-1) }),
     getUserinfoParts: ({ uuid }) => [uuid],
   },
   clash: { ...STREAM_CLASH, types: ['vless'] },

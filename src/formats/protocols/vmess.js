@@ -1,4 +1,3 @@
-import { splitOnce } from '../text';
 import { defineProtocol } from './shared/defineProtocol';
 import { buildSingBoxOutbound } from './shared/singBoxOutbound';
 import {
@@ -57,15 +56,23 @@ export default defineProtocol({
   link: {
     ...STREAM_LINK,
     schemes: ['vmess'],
-    readUserinfo(userinfo) {
-      // Shadowrocket writes `cipher:uuid`.
-      const { head, tail } = splitOnce(userinfo, ':');
-      return tail ? { method: head, uuid: tail } : { uuid: head };
-    },
+    // Shadowrocket writes `cipher:uuid`.
+    readUserinfo: parts => ({ method: parts.at(-2), uuid: parts.at(-1) }),
     getUserinfoParts: ({ uuid }) => [uuid],
   },
   clash: { ...STREAM_CLASH, types: ['vmess'] },
-  conf: { ...STREAM_CONF, types: ['vmess'], positionals: ['method', 'uuid'] },
+  conf: {
+    ...STREAM_CONF,
+    types: ['vmess'],
+    positionals: ['method', 'uuid'],
+    readOptions(params, options) {
+      STREAM_CONF.readOptions(params, options);
+      // sing-box sends the header from before AEAD at any alterId above 0.
+      if (options.get('vmess-aead') === 'false') {
+        params.alterId ??= 1;
+      }
+    },
+  },
   adjustParams: adjustStreamParams,
   findConflict: params =>
     params.method === 'aes-128-cfb' && needsXray(params)

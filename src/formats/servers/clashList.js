@@ -1,9 +1,9 @@
 import { isWebUrl } from '../importLinks';
 import { assertServerCount } from '../inputLimit';
 import { formatHeaders } from '../protocols/shared/httpRequest';
-import { isMapping } from '../text';
+import { isMapping, toText } from '../text';
 import { parseYamlSections } from '../yamlSections';
-import { importEntry, toOptionText } from './importEntry';
+import { importEntry } from './importEntry';
 
 const BUILT_IN_TYPES = ['direct', 'reject', 'dns'];
 const MAX_OPTION_DEPTH = 4;
@@ -24,7 +24,7 @@ function isUnusedGroup(option, network) {
 function formatHeaderMapping(mapping) {
   return formatHeaders(
     Object.entries(mapping)
-      .map(([name, value]) => [name, toOptionText(value)])
+      .map(([name, value]) => [name, toText(value)])
       .filter(([, value]) => value),
   );
 }
@@ -32,13 +32,13 @@ function formatHeaderMapping(mapping) {
 /** @returns {Map<string, string>} values by lower-case key, as `parent.child` */
 function flattenOptions(proxy) {
   const options = new Map();
-  const network = toOptionText(proxy.network).toLowerCase();
+  const network = toText(proxy.network).toLowerCase();
 
   function addValue(option, value, depth) {
     if (!isMapping(value) || option.endsWith('headers')) {
       const text = isMapping(value)
         ? formatHeaderMapping(value)
-        : toOptionText(value);
+        : toText(value);
       if (text) {
         options.set(option, text);
       }
@@ -89,7 +89,7 @@ export function* readClashProxies(proxies, getLine, collector) {
 
 function* readProviders({ line, value }, collector) {
   for (const [name, provider] of Object.entries(value)) {
-    const url = toOptionText(provider?.url);
+    const url = toText(provider?.url);
     if (isWebUrl(url)) {
       collector.addSubscription(line, { url, name }, 'proxy-provider');
     } else if (Array.isArray(provider?.payload)) {

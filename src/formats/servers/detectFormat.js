@@ -10,7 +10,8 @@ const BINARY = /[\0-\x08\x0e-\x19]/;
 const PROXIES_KEY =
   /^[ \t]*["']?(?:proxies|proxy|proxy-providers)["']? *:(?:[ \t]*$|[ \t]+[[{&*#~])/im;
 const PROXY_SECTION = /^[ \t]*\[ *proxy *\](?:[ \t]*$|[ \t]+(?:#|;|\/\/))/im;
-const PROXY_LINE = /^[^\n=]{1,256}= *[\w-]+ *, *[^\s,]+ *, *\d+ *(?:,|$)/m;
+const PROXY_LINE =
+  /^[^\n=]{1,256}=\s*[a-z][\w-]*\s*,\s*[^\s,]+\s*,\s*\d+\s*(?:,|$)/im;
 const OTHER_SECTION = /^\[(?:general|rule|proxy group)\]/im;
 const LINK_AT_START = /^(?!https?:)[a-z][a-z\d-]*:\/\//i;
 

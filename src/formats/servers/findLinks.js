@@ -1,3 +1,5 @@
+import { MAX_SERVER_COUNT } from '../../utils/limits';
+
 const SCHEME_AT_END = /[a-z][a-z\d+-]*$/i;
 const SCHEME = /^[a-z][a-z\d+-]*$/i;
 const MAX_SCHEME_LENGTH = 24;
@@ -5,7 +7,10 @@ const MAX_SCHEME_LENGTH = 24;
 /** Whitespace, or a list separator, then perhaps a label or quote, then a link. */
 const NEXT_LINK =
   /(?:\s(?:[^\s=/]{0,24}?[:：])?["'`(<[“‘「（]?|[,;|，；](?!https?:))(?=[a-z][a-z\d+-]{0,23}:\/\/)/gi;
-const SENTENCE_PUNCTUATION = '.,;!。，；！';
+
+/** Whitespace, CJK punctuation, or the invisible marks that chat apps add. */
+const LINK_END = /[\s。，；！\u200b-\u200f\u202a-\u202e\u2066-\u2069]/;
+const SENTENCE_PUNCTUATION = '.,;!';
 const CLOSING_DELIMITERS = new Map(
   ['""', "''", '``', '()', '<>', '[]', '“”', '‘’', '「」', '（）'].map(pair => [
     ...pair,
@@ -14,8 +19,8 @@ const CLOSING_DELIMITERS = new Map(
 
 /** A link ends at whitespace, but its name runs to the end of `text`. */
 function trimProse(text) {
-  const spaceIndex = text.search(/\s/);
-  const word = spaceIndex < 0 ? text : text.slice(0, spaceIndex);
+  const end = text.search(LINK_END);
+  const word = end < 0 ? text : text.slice(0, end);
   if (word.includes('#')) {
     return text;
   }
@@ -53,6 +58,9 @@ export function findLinks(lineText) {
     for (const match of lineText.matchAll(NEXT_LINK)) {
       segments.push(lineText.slice(start, match.index));
       start = match.index + 1;
+      if (segments.length > MAX_SERVER_COUNT) {
+        break;
+      }
     }
   }
   segments.push(lineText.slice(start));

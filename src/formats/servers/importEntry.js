@@ -133,13 +133,3 @@ export function importEntry(formatName, entry) {
     ? describeError(server, errorKey, errors[errorKey])
     : { server };
 }
-
-/** @returns {string} a scalar or a list of scalars as text, and '' for the rest */
-export function toOptionText(value) {
-  if (typeof value !== 'object') {
-    return `${value ?? ''}`;
-  }
-  return Array.isArray(value)
-    ? value.filter(item => typeof item !== 'object').join(',')
-    : '';
-}

@@ -1,7 +1,7 @@
 import { assertServerCount } from '../inputLimit';
-import { isMapping, parseJson } from '../text';
+import { isMapping, parseJson, toText } from '../text';
 import { readClashProxies } from './clashList';
-import { importEntry, toOptionText } from './importEntry';
+import { importEntry } from './importEntry';
 
 function isSip008Server(value) {
   return isMapping(value) && 'server_port' in value && 'method' in value;
@@ -12,20 +12,20 @@ function parseSip008Server(server) {
   if (!isSip008Server(server) || 'type' in server) {
     return { reason: 'unrecognized' };
   }
-  const plugin = toOptionText(server.plugin);
+  const plugin = toText(server.plugin);
   const options = [
-    ['plugin', plugin && `${plugin};${toOptionText(server.plugin_opts)}`],
-    ['prefix', toOptionText(server.prefix)],
+    ['plugin', plugin && `${plugin};${toText(server.plugin_opts)}`],
+    ['prefix', toText(server.prefix)],
   ];
   return importEntry('link', {
     typeName: 'ss',
-    name: toOptionText(server.remarks),
-    host: toOptionText(server.server),
-    port: toOptionText(server.server_port),
+    name: toText(server.remarks),
+    host: toText(server.server),
+    port: toText(server.server_port),
     options: new Map(options.filter(([, value]) => value)),
     params: {
-      method: toOptionText(server.method),
-      password: toOptionText(server.password),
+      method: toText(server.method),
+      password: toText(server.password),
     },
   });
 }

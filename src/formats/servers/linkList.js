@@ -4,23 +4,29 @@ import { IMPORT_LINK_SCHEMES, isWebUrl, parseImportLink } from '../importLinks';
 import { splitOnce, visitLines } from '../text';
 import { findLinks } from './findLinks';
 import { findProtocol } from './importEntry';
-import { parseShareLink } from './shareLink';
+import { decodeAuthority, parseShareLink } from './shareLink';
 
 /** Shadowrocket's lists begin with `STATUS=` and `REMARKS=` lines. */
 const COMMENT = /^(?:#|\/\/|;|STATUS=|REMARKS=)/;
-const BASE64_TEXT = /^[\w+/-]{16,}=*$/;
 
-/**
- * An http(s) URL is a proxy unless it has a path or a query of its own, or is
- * nothing but a host name.
- */
+const HOST_WITH_PATH = /^[\w-]+(?:\.[\w-]+)+(?::\d+)?\/./;
+const PORT_AT_END = /:\d+$/;
+
+function hasProxyOption(query) {
+  const { fieldsByOption, handledOptions } = findProtocol('link', 'http').link;
+  return [...parseQuery(query).keys()].some(
+    option => fieldsByOption.has(option) || handledOptions.includes(option),
+  );
+}
+
+/** An HTTP proxy's link has no path, and a login, port, name or proxy option. */
 function isWebAddress({ scheme, body }) {
   if (scheme !== 'http' && scheme !== 'https') {
     return false;
   }
   const { head: target, tail: name } = splitOnce(body, '#');
   const { head: authority, tail: query } = splitOnce(target, '?');
-  if (BASE64_TEXT.test(authority)) {
+  if (decodeAuthority(authority)) {
     return false;
   }
   const atIndex = authority.lastIndexOf('@');
@@ -28,22 +34,17 @@ function isWebAddress({ scheme, body }) {
     authority.slice(atIndex + 1),
     '/',
   );
-  if (path || /^[\w-]+(?:\.[\w-]+)+(?::\d+)?\/./.test(authority)) {
+  // Provider panels keep their page's path in the fragment: `/#/login`.
+  if (path || HOST_WITH_PATH.test(authority) || name.startsWith('/')) {
     return true;
   }
   if (atIndex >= 0) {
     return false;
   }
   if (query) {
-    const { fieldsByOption, handledOptions } = findProtocol(
-      'link',
-      scheme,
-    ).link;
-    return ![...parseQuery(query).keys()].some(
-      option => fieldsByOption.has(option) || handledOptions.includes(option),
-    );
+    return !hasProxyOption(query);
   }
-  return !name && !/:\d+$/.test(address);
+  return !PORT_AT_END.test(address) && (!name || authority.endsWith('/'));
 }
 
 function readImportLink({ scheme, body }, line, collector) {

@@ -12,6 +12,7 @@ import { splitOnce } from '../text';
 import { describeUnknownType, findProtocol, importEntry } from './importEntry';
 import { formatVmessJsonLink, parseVmessJson } from './vmessJson';
 
+const ENCODED_AUTHORITY = /^\s*\{|@|:\d/;
 const FORM_ENCODED_TEXT = /^[\w.%-]+(?:\+[\w.%-]+)+$/;
 
 /** Xboard form-encodes VLESS names, so there a plus between words is a space. */
@@ -27,7 +28,7 @@ function decodeName(fragment, scheme) {
 }
 
 /** @returns {?string} the text of a link whose whole authority is base64 */
-function decodeAuthority(authority) {
+export function decodeAuthority(authority) {
   if (
     authority.includes('@') ||
     authority.includes(':') ||
@@ -38,7 +39,12 @@ function decodeAuthority(authority) {
   // No JSON or port number ends in a byte that base64 writes as a slash.
   const base64 = authority.endsWith('/') ? authority.slice(0, -1) : authority;
   const decoded = decodeBase64(base64);
-  return decoded?.includes(':') ? decoded.trim() : null;
+  return decoded && ENCODED_AUTHORITY.test(decoded) ? decoded.trim() : null;
+}
+
+function splitAtColon(userinfo) {
+  const { head, tail } = splitOnce(userinfo, ':');
+  return head === userinfo ? [userinfo] : [head, tail];
 }
 
 function splitAddress(address) {
@@ -74,7 +80,7 @@ export function parseShareLink(scheme, body) {
   }
   const authority = decodedAuthority ?? rawAuthority;
   const atIndex = authority.lastIndexOf('@');
-  const userinfo = atIndex < 0 ? '' : authority.slice(0, atIndex);
+  const userinfoParts = splitAtColon(authority.slice(0, Math.max(atIndex, 0)));
   const address = splitOnce(authority.slice(atIndex + 1), '/').head;
   const { host, port } = splitAddress(decodePercent(address));
   const defaultPort = dialect.defaultPorts?.[scheme];
@@ -88,7 +94,7 @@ export function parseShareLink(scheme, body) {
     port: port || defaultPort,
     options,
     params: dialect.readUserinfo(
-      decodedAuthority ? userinfo : decodePercent(userinfo),
+      decodedAuthority ? userinfoParts : userinfoParts.map(decodePercent),
     ),
   });
 }

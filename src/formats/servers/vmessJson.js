@@ -1,7 +1,7 @@
 // v2rayN's form of a VMess link: base64 of a JSON object.
 import { encode as encodeBase64 } from 'js-base64';
-import { isMapping, parseJson } from '../text';
-import { importEntry, toOptionText } from './importEntry';
+import { isMapping, parseJson, toText } from '../text';
+import { importEntry } from './importEntry';
 
 /** The query keys that the JSON form spells differently. */
 const JSON_KEYS_BY_OPTION = new Map([
@@ -14,8 +14,11 @@ const JSON_KEYS_BY_OPTION = new Map([
   ['serviceName', 'path'],
 ]);
 
-/** `type` is a disguise or XHTTP's mode; some panels put a cipher there. */
-function readType(options) {
+/**
+ * `type` is a disguise or XHTTP's mode, though some panels put a cipher there.
+ * For QUIC, `host` is the packet cipher.
+ */
+function readTransport(options) {
   const type = options.get('type')?.toLowerCase() ?? 'none';
   const transport = options.get('net');
   options.delete('type');
@@ -23,6 +26,9 @@ function readType(options) {
     options.set('mode', type);
   } else if (type === 'http' || transport === 'quic') {
     options.set('headertype', type);
+  }
+  if (transport === 'quic' && options.has('host')) {
+    options.set('quicsecurity', options.get('host'));
   }
 }
 
@@ -49,13 +55,13 @@ export function parseVmessJson(text, fallbackName) {
     if (value !== '') {
       const optionText = isMapping(value)
         ? JSON.stringify(value)
-        : toOptionText(value);
+        : toText(value);
       if (optionText) {
         options.set(key.toLowerCase(), optionText);
       }
     }
   }
-  readType(options);
+  readTransport(options);
   readSecurity(options);
   return importEntry('link', {
     typeName: 'vmess',

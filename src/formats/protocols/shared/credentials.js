@@ -42,20 +42,23 @@ export const LOGIN_FIELDS = [
 
 /** For links whose whole userinfo is the password. */
 export const PASSWORD_USERINFO = {
-  readUserinfo: password => ({ password }),
+  readUserinfo: parts => ({ password: parts.join(':') }),
   getUserinfoParts: ({ password }) => (password ? [password] : []),
 };
 
-/** Splits `name:secret`, which is base64 if it has no colon. */
-export function splitUserinfo(userinfo) {
-  const decoded = userinfo.includes(':') ? null : decodeBase64(userinfo);
+/** Reads `name:secret`, also where the colon is escaped or inside base64. */
+export function splitUserinfo([first, second]) {
+  if (second !== undefined) {
+    return { head: first, tail: second };
+  }
+  const decoded = first.includes(':') ? null : decodeBase64(first);
   const isBase64 = decoded?.includes(':') && !decoded.includes('\ufffd');
-  return splitOnce(isBase64 ? decoded : userinfo, ':');
+  return splitOnce(isBase64 ? decoded : first, ':');
 }
 
 export const LOGIN_USERINFO = {
-  readUserinfo(userinfo) {
-    const { head, tail } = splitUserinfo(userinfo);
+  readUserinfo(parts) {
+    const { head, tail } = splitUserinfo(parts);
     return { username: head, password: tail };
   },
   getUserinfoParts: ({ username = '', password = '' }) =>

@@ -31,8 +31,9 @@ import { createValueParser } from './fieldValues';
  * @typedef {Object} LinkFields
  * @prop {string[]} schemes
  * @prop {Object<string, number>} [defaultPorts] - by scheme
- * @prop {(userinfo: string) => Object} readUserinfo
- * @prop {(params: Object) => string[]} getUserinfoParts - joined by colons
+ * @prop {(parts: string[]) => Object} readUserinfo - gets the userinfo, split at
+ *   its first colon and then decoded
+ * @prop {(params: Object) => string[]} getUserinfoParts - the inverse
  * @prop {(params: Object, options: Map<string, string>) => void} [writeOptions] -
  *   the inverse of `readOptions`
  * @prop {(params: Object) => string} [getScheme] - by default, the first

@@ -2,7 +2,11 @@
 import { parseList } from './fieldValues';
 import { toHeaderObject } from './httpRequest';
 import { getTlsServerName } from './tlsFields';
-import { EARLY_DATA_HEADER, usesHttpUpgrade } from './transportFields';
+import {
+  EARLY_DATA_HEADER,
+  NO_EARLY_DATA_HEADER,
+  usesHttpUpgrade,
+} from './transportFields';
 
 function buildTls(server) {
   const { params } = server;
@@ -22,6 +26,15 @@ function buildTls(server) {
   };
 }
 
+function getEarlyDataHeader({
+  earlyData,
+  earlyDataHeader = EARLY_DATA_HEADER,
+}) {
+  return earlyData && earlyDataHeader !== NO_EARLY_DATA_HEADER
+    ? earlyDataHeader
+    : undefined;
+}
+
 function buildTransport(params) {
   const { transport: type, path } = params;
   const host = params.hostHeader ?? params.sni;
@@ -33,8 +46,7 @@ function buildTransport(params) {
         path,
         headers: { ...headers, Host: host },
         max_early_data: params.earlyData,
-        early_data_header_name:
-          params.earlyData && (params.earlyDataHeader ?? EARLY_DATA_HEADER),
+        early_data_header_name: getEarlyDataHeader(params),
       };
     case 'httpupgrade':
       return { type, path, headers, host };

@@ -44,13 +44,33 @@ export function adjustStreamParams(params) {
   }
 }
 
+/**
+ * sing-box escapes the `?` of a WebSocket path and the slashes of a custom gRPC
+ * path, and takes the gRPC authority only from the SNI.
+ */
+function usesCustomRequest({
+  transport,
+  path,
+  serviceName,
+  hostHeader,
+  tls,
+  sni,
+}) {
+  if (transport === 'grpc') {
+    const hasOwnAuthority = hostHeader && !(tls && hostHeader === sni);
+    return hasOwnAuthority || serviceName?.startsWith('/');
+  }
+  return transport === 'ws' && path.includes('?');
+}
+
 /** Whether the server uses something that sing-box lacks. */
 export function needsXray(params) {
   return Boolean(
     (params.tls && (params.reality || params.certificatePin)) ||
     params.encryption ||
     params.transport === 'xhttp' ||
-    usesHttpDisguise(params),
+    usesHttpDisguise(params) ||
+    usesCustomRequest(params),
   );
 }
 

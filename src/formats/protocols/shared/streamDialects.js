@@ -3,7 +3,7 @@ import { isMapping, parseJson } from '../../text';
 import { parseBoolean } from './fieldValues';
 import { formatHeaders } from './httpRequest';
 import { parsePluginOptions } from './plugins';
-import { formatEarlyDataPath } from './transportFields';
+import { NO_EARLY_DATA_HEADER, formatEarlyDataPath } from './transportFields';
 import { readClashXhttpExtra } from './xhttpExtra';
 
 const DISABLED_VALUES = ['none', '0', 'false'];
@@ -119,6 +119,9 @@ export const STREAM_CLASH = {
   readOptions(params, options) {
     inferReality(params);
     readHttpDisguise(params);
+    if (params.earlyData && !params.path?.includes('ed=')) {
+      params.earlyDataHeader ??= NO_EARLY_DATA_HEADER;
+    }
     const transport = params.transport?.toLowerCase();
     if (transport === 'xhttp') {
       params.xhttpExtra = readClashXhttpExtra(options);

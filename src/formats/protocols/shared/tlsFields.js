@@ -104,6 +104,19 @@ export const CERTIFICATE_PIN_FIELD = {
   invalidReason: 'certificate-pin',
 };
 
+/** Creates `readOptions` for a protocol whose type `tlsTypeName` turns TLS on. */
+export function createTlsReader(tlsTypeName) {
+  return function readTls(params, options, typeName) {
+    const security = options.get('security')?.toLowerCase() ?? 'none';
+    if (typeName === tlsTypeName || security === 'tls') {
+      params.tls = true;
+    }
+    return security === 'tls' || security === 'none'
+      ? null
+      : { reason: 'unsupported-option', detail: 'security' };
+  };
+}
+
 /** The name sent in the TLS handshake: the SNI, or else the server's address. */
 export function getTlsServerName({ host, params }) {
   return params.sni ?? host;

@@ -15,6 +15,9 @@ import {
 
 export const EARLY_DATA_HEADER = 'Sec-WebSocket-Protocol';
 
+/** The `earlyDataHeader` with which early data is appended to the path. */
+export const NO_EARLY_DATA_HEADER = 'none';
+
 const HTTP_TRANSPORTS = new Set(['ws', 'http', 'httpupgrade', 'xhttp']);
 const EARLY_DATA_PARAMETER = /^ed=\d{1,9}$/;
 
