@@ -39,6 +39,8 @@ type controlClient struct {
 	t        *testing.T
 	endpoint daemon.Endpoint
 	config   *testConfig
+	// transport is nil for a daemon in this network namespace.
+	transport http.RoundTripper
 }
 
 func waitUntil(t *testing.T, description string, isDone func() bool) {
@@ -52,7 +54,8 @@ func (c *controlClient) postRequest(path string, arguments ...any) ([]byte, erro
 	c.t.Helper()
 	body, err := encodeArguments(arguments)
 	require.NoError(c.t, err)
-	response, err := http.Post(c.endpoint.URL+path+"?token="+c.endpoint.Token, "application/json", bytes.NewReader(body))
+	client := &http.Client{Transport: c.transport}
+	response, err := client.Post(c.endpoint.URL+path+"?token="+c.endpoint.Token, "application/json", bytes.NewReader(body))
 	require.NoError(c.t, err)
 	defer response.Body.Close()
 	result, err := io.ReadAll(response.Body)
