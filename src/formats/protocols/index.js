@@ -1,4 +1,5 @@
 import { toText } from '../text';
+import anytls from './anytls';
 import http from './http';
 import hysteria2 from './hysteria2';
 import shadowsocks from './shadowsocks';
@@ -28,6 +29,7 @@ export const PROTOCOLS = {
   tuic,
   socks5,
   http,
+  anytls,
 };
 
 // eslint-disable-next-line no-control-regex
