@@ -1,7 +1,11 @@
-/** Removes a byte-order mark and converts every line ending to LF. */
-export function normalizeText(text) {
-  const body = text.startsWith('\ufeff') ? text.slice(1) : text;
-  return body.includes('\r') ? body.replace(/\r\n?/g, '\n') : body;
+/**
+ * Removes a byte-order mark, converts every line ending to LF, and blanks the
+ * Markdown fences of text copied from a chat. Line numbers stay the same.
+ */
+export function normalizeText(rawText) {
+  const body = rawText.startsWith('\ufeff') ? rawText.slice(1) : rawText;
+  const text = body.includes('\r') ? body.replace(/\r\n?/g, '\n') : body;
+  return text.includes('```') ? text.replace(/^ *```\w* *$/gm, '') : text;
 }
 
 /**

@@ -65,6 +65,12 @@ describe('Clash YAML', () => {
     expect(parseServer(text).params).not.toHaveProperty('insecure');
   });
 
+  test('reads a list inside a Markdown fence', () => {
+    const text = ['```yaml', formatClashList(TROJAN_KEYS), '```'].join('\r\n');
+
+    expect(parseServer(text).name).toBe('A');
+  });
+
   test('takes a missing port from the hopping ports', () => {
     const text =
       'Proxy:\n- {type: hysteria2, server: a.example, ports: 500-600}';
