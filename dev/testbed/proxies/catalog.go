@@ -63,10 +63,10 @@ func (d Definition) UsesQUIC() bool {
 	return d.Protocol == Hysteria2 || d.Protocol == TUIC
 }
 
-// HasEngineRace reports whether the transport trips the race detector inside
-// its engine.
+// HasEngineRace reports whether using the server trips the race detector inside
+// an engine.
 func (d Definition) HasEngineRace() bool {
-	return d.Transport == GRPC || d.Transport == XHTTP
+	return d.Transport == GRPC || d.Transport == HTTP2 || d.Transport == XHTTP || d.Protocol == AnyTLS
 }
 
 const (

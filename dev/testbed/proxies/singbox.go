@@ -4,6 +4,8 @@ import (
 	"context"
 	"io"
 	"net"
+	"sync"
+	"time"
 
 	"github.com/sagernet/sing-box/adapter"
 	"github.com/sagernet/sing-box/adapter/inbound"
@@ -17,6 +19,7 @@ import (
 	"github.com/sagernet/sing-box/protocol/tuic"
 	"github.com/sagernet/sing-box/protocol/vless"
 	"github.com/sagernet/sing-box/protocol/vmess"
+	"github.com/sagernet/sing/common"
 	"github.com/sagernet/sing/common/buf"
 	"github.com/sagernet/sing/common/bufio"
 	"github.com/sagernet/sing/common/json"
@@ -67,7 +70,7 @@ type singBoxRouter struct {
 	exit Exit
 }
 
-func (r singBoxRouter) RouteConnection(ctx context.Context, conn net.Conn, metadata adapter.InboundContext) error {
+func (r singBoxRouter) RouteConnection(_ context.Context, conn net.Conn, metadata adapter.InboundContext) error {
 	defer conn.Close()
 	site, err := r.exit.DialSite(metadata.Destination.AddrString())
 	if err != nil {
@@ -78,7 +81,27 @@ func (r singBoxRouter) RouteConnection(ctx context.Context, conn net.Conn, metad
 	if err := N.ReportConnHandshakeSuccess(conn, site); err != nil {
 		return err
 	}
-	return bufio.CopyConn(ctx, conn, site)
+	return copyStreams(conn, site)
+}
+
+// copyStreams copies both ways until the site has no more to send.
+func copyStreams(client, site net.Conn) error {
+	var upload sync.WaitGroup
+	upload.Go(func() {
+		if _, err := bufio.Copy(site, client); err != nil {
+			site.Close()
+		} else {
+			N.CloseWrite(site)
+		}
+	})
+	_, err := bufio.Copy(client, site)
+	// Closing a VMess connection races with its Read, so end the upload first.
+	if socket, ok := common.Cast[*net.TCPConn](client); ok {
+		socket.SetReadDeadline(time.Now())
+		site.Close()
+		upload.Wait()
+	}
+	return err
 }
 
 func (r singBoxRouter) RoutePacketConnection(_ context.Context, conn N.PacketConn, _ adapter.InboundContext) error {
