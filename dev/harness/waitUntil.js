@@ -7,6 +7,8 @@ const POLL_INTERVAL_MS = 20;
  * @param {() => *} getValue - may be asynchronous
  */
 export async function waitUntil(getValue, { timeoutMs = 20_000 } = {}) {
+  // Created before the first await, its stack trace names the caller.
+  const timeoutError = new Error(`Condition not met within ${timeoutMs} ms`);
   const deadline = Date.now() + timeoutMs;
   while (Date.now() < deadline) {
     const value = await getValue();
@@ -15,5 +17,5 @@ export async function waitUntil(getValue, { timeoutMs = 20_000 } = {}) {
     }
     await sleep(POLL_INTERVAL_MS);
   }
-  throw new Error(`Timed out after ${timeoutMs} ms waiting for ${getValue}`);
+  throw timeoutError;
 }
