@@ -32,6 +32,11 @@ export const PROTOCOLS = {
   anytls,
 };
 
+/** The share links that open the app. http(s) links belong to the browser. */
+export const SHARE_LINK_SCHEMES = Object.values(PROTOCOLS)
+  .filter(protocol => protocol !== http)
+  .flatMap(protocol => protocol.link.schemes);
+
 // eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTERS = /[\0-\x1f\x7f]+/g;
 
