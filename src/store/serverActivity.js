@@ -21,8 +21,10 @@ const serverActivitySlice = createSlice({
     refreshDeferred(state, { payload: subscriptionId }) {
       state.deferredRefreshes[subscriptionId] = true;
     },
-    refreshSucceeded(state, { payload: { subscriptionId, skipped } }) {
-      state.skippedBySubscriptionId[subscriptionId] = skipped;
+    entriesSkipped(state, { payload: { subscriptionId, requestId, skipped } }) {
+      if (state.refreshRequestIds[subscriptionId] === requestId) {
+        state.skippedBySubscriptionId[subscriptionId] = skipped;
+      }
     },
     refreshFinished(state, { payload: { subscriptionId, requestId } }) {
       if (state.refreshRequestIds[subscriptionId] === requestId) {
@@ -41,7 +43,7 @@ const serverActivitySlice = createSlice({
 export const {
   refreshStarted,
   refreshDeferred,
-  refreshSucceeded,
+  entriesSkipped,
   refreshFinished,
   latencyTestStarted,
   latencyTestFinished,

@@ -1,6 +1,5 @@
 import { assertServerCount } from '../formats/inputLimit';
-import { isNoticeName } from '../formats/servers/notices';
-import { AppError, toErrorData } from '../utils/AppError';
+import { toErrorData } from '../utils/AppError';
 import { runInSlices } from '../utils/timeSlicing';
 import { saveChange } from './configuration';
 import {
@@ -10,14 +9,17 @@ import {
   selectSettings,
 } from './selectors';
 import {
+  entriesSkipped,
   refreshDeferred,
   refreshFinished,
   refreshStarted,
-  refreshSucceeded,
   selectRefreshRequestId,
 } from './serverActivity';
 import { createInitialSelection } from './servers';
-import { downloadSubscription } from './subscriptionDownload';
+import {
+  assertUsableDownload,
+  downloadSubscription,
+} from './subscriptionDownload';
 import { mergeSubscriptionServers } from './subscriptionMerge';
 import {
   applyDownloadedFields,
@@ -46,6 +48,7 @@ export function refreshSubscription(subscriptionId) {
       }
       const subscription = selectSubscription(getState(), subscriptionId);
       const download = await downloadSubscription(device, subscription);
+      dispatch(entriesSkipped({ ...request, skipped: download.skipped }));
       return await dispatch(saveDownload(request, download));
     } catch (error) {
       if (!(await dispatch(deferIfOffline(subscriptionId)))) {
@@ -87,7 +90,7 @@ function saveDownload(request, download) {
       const storedServers = servers.filter(
         server => server.subscriptionId === subscriptionId,
       );
-      assertNotReplacedByNotices(storedServers, download.drafts);
+      assertUsableDownload(download, storedServers);
       merge = await runInSlices(
         mergeSubscriptionServers({
           subscriptionId,
@@ -107,21 +110,8 @@ function saveDownload(request, download) {
       ...merge,
     });
     await dispatch(saveChange(change));
-    dispatch(refreshSucceeded({ subscriptionId, skipped: download.skipped }));
     return true;
   };
-}
-
-/**
- * Catches notices at a plausible address, which the parser keeps. The names
- * alone prove nothing: a one-server plan can carry its quota in the name.
- */
-function assertNotReplacedByNotices(storedServers, drafts) {
-  const hasNoticeName = server => isNoticeName(server.name);
-  if (!drafts.every(hasNoticeName) || storedServers.every(hasNoticeName)) {
-    return;
-  }
-  throw new AppError('servers.errors.refresh.notices');
 }
 
 /** @returns {import('../types/configuration').ConfigurationChange} */

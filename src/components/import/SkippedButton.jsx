@@ -11,7 +11,7 @@ import { describeSkippedEntry } from './describeSkippedEntry';
  * @param {Object} props
  * @param {import('../../store/serverImport').SkippedEntry[]} props.skipped
  */
-export default function SkippedButton({ skipped, style }) {
+export default function SkippedButton({ skipped }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   if (skipped.length === 0) {
@@ -20,10 +20,10 @@ export default function SkippedButton({ skipped, style }) {
   return (
     <>
       <ActionButton
+        compact
         icon="information-outline"
         label={t('import.skipped.button', { count: skipped.length })}
         onPress={() => setIsOpen(true)}
-        style={style}
       />
       {isOpen && (
         <ListSheet

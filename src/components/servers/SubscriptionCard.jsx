@@ -84,14 +84,16 @@ export default function SubscriptionCard({
       />
       <SubscriptionUsage now={now} subscription={subscription} />
       {subscription.lastError && <RefreshFailure subscription={subscription} />}
-      {skipped && <SkippedButton skipped={skipped} style={styles.skipped} />}
       <View style={styles.footer}>
-        <Text
-          aria-live="polite"
-          style={[styles.status, { color: colors.onSurfaceVariant }]}
-          variant="bodySmall">
-          {describeRefresh()}
-        </Text>
+        <View style={styles.status}>
+          <Text
+            aria-live="polite"
+            style={{ color: colors.onSurfaceVariant }}
+            variant="bodySmall">
+            {describeRefresh()}
+          </Text>
+          {skipped && <SkippedButton skipped={skipped} />}
+        </View>
         <IconAction
           disabled={isRefreshing}
           icon="refresh"
@@ -111,12 +113,17 @@ export default function SubscriptionCard({
 
 const styles = StyleSheet.create({
   card: { borderWidth: 1 },
-  skipped: { alignSelf: 'flex-start' },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
     padding: 2,
     paddingStart: 14,
   },
-  status: { flex: 1 },
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -8,7 +8,7 @@ import {
   testTargets,
 } from '../../../src/store/latencyTests';
 import { createTestStore } from '../../support/createTestStore';
-import { addServers } from '../../support/serverFixtures';
+import { addGroup, addServers } from '../../support/serverFixtures';
 
 async function createStoreWithServers({ testLatencies, isOnline = true }) {
   const { store } = await createTestStore({
@@ -44,6 +44,20 @@ test('a test that is cancelled at once never reaches the tunnel', async () => {
   await store.dispatch(cancelLatencyTest());
   await test;
   expect(testLatencies).not.toHaveBeenCalled();
+});
+
+test('testing a group tests each server within it once', async () => {
+  const testLatencies = jest.fn();
+  const { store, serverIds } = await createStoreWithServers({ testLatencies });
+  const members = serverIds.map(id => ({ id }));
+  const inner = await addGroup(store, 'Inner', members);
+  const outer = await addGroup(store, 'Outer', [members[0], inner]);
+  await store.dispatch(testTargets([outer.id]));
+  expect(testLatencies).toHaveBeenCalledWith(
+    serverIds,
+    expect.any(String),
+    5000,
+  );
 });
 
 test('a test is refused while offline', async () => {

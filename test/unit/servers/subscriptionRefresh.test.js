@@ -111,6 +111,15 @@ describe('a later refresh', () => {
     expect(selectServers(store.getState())).toBe(servers);
   });
 
+  test('still updates a server that was saved without a change', async () => {
+    const { store, runRefresh } = await createSubscribedStore(provider);
+    const server = findServer(store, 'B');
+    await store.dispatch(saveServer(server.id, { ...server, port: '443' }));
+    serveNames(['A']);
+    await runRefresh();
+    expect(findServer(store, 'B')).toBeUndefined();
+  });
+
   test('compares the list only with its own subscription', async () => {
     const { store, runRefresh, getServerNames } =
       await createSubscribedStore(provider);
