@@ -41,7 +41,7 @@ type controlServer struct {
 }
 
 func (t *Testbed) startControlServer(relays *tailcfg.DERPMap) (*controlServer, error) {
-	listener, err := t.listenTCP(netip.AddrPortFrom(loopbackAddress, 0))
+	listener, err := t.listenTCP(netip.AddrPortFrom(loopbackAddress, t.tailnetControlPort()))
 	if err != nil {
 		return nil, err
 	}
