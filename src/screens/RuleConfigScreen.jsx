@@ -7,19 +7,17 @@ import IconAction from '../components/IconAction';
 import ConfigGroupRow from '../components/rules/config/ConfigGroupRow';
 import ConfigListRow from '../components/rules/config/ConfigListRow';
 import ConfigSummary from '../components/rules/config/ConfigSummary';
+import DeleteConfigAction from '../components/rules/config/DeleteConfigAction';
 import NoConfig from '../components/rules/config/NoConfig';
 import RemoteConfigSheet from '../components/rules/config/RemoteConfigSheet';
 import useParsedRuleConfig from '../components/rules/config/useParsedRuleConfig';
 import Screen from '../components/Screen';
 import SectionTitle from '../components/SectionTitle';
+import usePendingTask from '../hooks/usePendingTask';
 import useRunThunk from '../hooks/useRunThunk';
 import { resolveConfigGroups } from '../routing';
 import { selectRuleConfig } from '../store/parsedRuleConfig';
-import {
-  deleteRuleConfig,
-  hasLocalEdits,
-  refreshRuleConfig,
-} from '../store/ruleConfig';
+import { hasLocalEdits, refreshRuleConfig } from '../store/ruleConfig';
 import { selectConfiguration } from '../store/selectors';
 
 /** @returns {{type: 'heading'|'group'|'list', key: string, value: *}[]} */
@@ -44,7 +42,7 @@ export default function RuleConfigScreen({ navigation }) {
   const parsedRuleConfig = useParsedRuleConfig();
   const [isEditingUrl, setIsEditingUrl] = useState(false);
   const [isConfirmingUpdate, setIsConfirmingUpdate] = useState(false);
-  const [isUpdating, setIsUpdating] = useState(false);
+  const [isUpdating, trackUpdate] = usePendingTask();
   const items = useMemo(
     () => listConfigItems(configuration, parsedRuleConfig),
     [configuration, parsedRuleConfig],
@@ -53,11 +51,9 @@ export default function RuleConfigScreen({ navigation }) {
     config?.remoteUrl || parsedRuleConfig?.lists.some(list => list.url),
   );
 
-  async function updateConfig() {
+  function updateConfig() {
     setIsConfirmingUpdate(false);
-    setIsUpdating(true);
-    await runThunk(refreshRuleConfig());
-    setIsUpdating(false);
+    trackUpdate(runThunk(refreshRuleConfig()));
   }
 
   function requestUpdate() {
@@ -93,11 +89,7 @@ export default function RuleConfigScreen({ navigation }) {
           onPress={requestUpdate}
         />
       )}
-      <IconAction
-        icon="delete-outline"
-        label={t('rules.config.delete')}
-        onPress={() => runThunk(deleteRuleConfig())}
-      />
+      <DeleteConfigAction />
     </>
   );
 

@@ -1,6 +1,10 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { parseRuleConfig, parseRuleList } from '../formats/rules';
+import {
+  fillRuleLists,
+  parseRuleConfig,
+  parseRuleList,
+} from '../formats/rules';
 import { runInSlices } from '../utils/timeSlicing';
 import { selectGroups, selectServers } from './selectors';
 
@@ -74,16 +78,7 @@ function evictUnusedLists(sources) {
     .forEach(id => listCacheById.delete(id));
 }
 
-const fillLists = lruMemoize(
-  (parsedConfig, conditionsByIndex) => ({
-    ...parsedConfig,
-    lists: parsedConfig.lists.map((source, index) => ({
-      ...source,
-      conditions: conditionsByIndex[index],
-    })),
-  }),
-  shallowEqual,
-);
+const fillListsMemoized = lruMemoize(fillRuleLists, shallowEqual);
 
 /**
  * @returns a thunk that resolves to the active config with its downloaded lists,
@@ -103,6 +98,6 @@ export function loadParsedRuleConfig() {
       conditionsByIndex.push(await loadStoredConditions(source, storedLists));
     }
     evictUnusedLists(parsedConfig.lists);
-    return fillLists(parsedConfig, conditionsByIndex);
+    return fillListsMemoized(parsedConfig, conditionsByIndex);
   };
 }

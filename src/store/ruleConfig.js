@@ -2,7 +2,6 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { AppError, toErrorData } from '../utils/AppError';
 import { saveChange } from './configuration';
 import { downloadText } from './downloadText';
-import { showMessage } from './messages';
 import {
   cacheParsedText,
   checkRuleText,
@@ -185,19 +184,11 @@ export function refreshDueRuleConfig() {
 }
 
 export function deleteRuleConfig() {
-  return async (dispatch, getState) => {
-    const config = selectRuleConfig(getState());
-    const lists = selectRuleLists(getState());
-    await dispatch(
+  return (dispatch, getState) =>
+    dispatch(
       saveChange({
-        ruleConfigs: { remove: [config.id] },
-        ruleLists: { remove: lists.map(list => list.id) },
+        ruleConfigs: { remove: [selectRuleConfig(getState()).id] },
+        ruleLists: { remove: selectRuleLists(getState()).map(list => list.id) },
       }),
     );
-    const undoChange = {
-      ruleConfigs: { upsert: [config] },
-      ruleLists: { upsert: lists },
-    };
-    dispatch(showMessage({ code: 'rules.config.deleted', undoChange }));
-  };
 }

@@ -73,7 +73,7 @@ export default function ResolverRow() {
         subtitle={
           resolverUrl
             ? t('rules.resolver.seenBy', { name: resolverName })
-            : t('rules.resolver.none')
+            : t('rules.resolver.noneChosen')
         }
         title={t('rules.resolver.title')}
         trailing={

@@ -5,6 +5,7 @@ import { isRuleKind } from './ruleKinds';
 import { assertRuleCount } from './ruleLimit';
 
 const RULE_SECTIONS = ['rule', 'rules', 'filter_local'];
+const MAX_GROUP_LENGTH = 1_000_000;
 const INLINE_LIST_PREFIX = 'ruleset ';
 const GROUP_OPTION = /^([a-z][a-z-]*) *=(.*)$/i;
 
@@ -14,7 +15,7 @@ const GROUP_OPTION = /^([a-z][a-z-]*) *=(.*)$/i;
  * @returns {Generator<number, import('./ruleDocument').RuleDocument>}
  */
 export function* readConfDocument(text, problems) {
-  const hasSections = /^[ \t]*\[[^\]=\n]+\]/m.test(text);
+  const hasSections = /^[ \t]*\[[^\]=\n]{1,200}\]/m.test(text);
   const document = {
     ruleLines: [],
     hasRuleSection: hasSections,
@@ -55,6 +56,9 @@ function readOtherLine(document, { line, text }, section) {
     }
     document.providers.at(-1).payload.push({ line, text });
   } else if (section === 'proxy group') {
+    if (text.length > MAX_GROUP_LENGTH) {
+      return 'line-too-long';
+    }
     const group = readGroupLine(text);
     if (!group) {
       return 'invalid-group';

@@ -1,4 +1,5 @@
 export { isHttpUrl, parseDestination } from './destination';
+export { fillRuleLists } from './listContents';
 export { countRules, parseRuleConfig } from './ruleConfig';
 export { parseRuleList } from './ruleList';
 export { listRuleScopes } from './ruleScopes';

@@ -14,6 +14,7 @@ export const ERROR_REASONS = [
   'invalid-section',
   'invalid-url',
   'invalid-yaml',
+  'line-too-long',
   'missing-policy',
   'missing-value',
   'not-a-rule',

@@ -27,6 +27,8 @@ import { readConfDocument } from './confDocument';
  * @prop {?NumberedText[]} payload - an inline list's entries
  */
 
+/** Text copied from a chat or a README keeps them. */
+const MARKDOWN_FENCES = /^```\w*$/gm;
 const HTML_START = /^\s*<[!?a-z]/i;
 const CLASH_KEY =
   /^ *["']?(rules?|payload|proxy-groups|rule-providers|proxies)["']? *:(\s|$)/im;
@@ -39,7 +41,7 @@ const CLASH_KEY =
  */
 export function* readRuleDocument(rawText, problems, options = {}) {
   assertInputSize(rawText);
-  const text = normalizeText(rawText);
+  const text = normalizeText(rawText).replace(MARKDOWN_FENCES, '');
   if (HTML_START.test(text)) {
     problems.add(1, { reason: 'html' });
     return yield* readConfDocument('', problems);

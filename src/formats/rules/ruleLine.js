@@ -6,6 +6,7 @@ import {
   VALUE_PARSERS_BY_KIND,
 } from './ruleKinds';
 
+const MAX_RULE_LENGTH = 16_384;
 const MAX_LOGIC_DEPTH = 16;
 const ADDRESS_CONDITION_TYPES = ['ipCidr', 'geoip', 'ruleSet', 'list'];
 const OPTION =
@@ -18,6 +19,9 @@ const OPTION =
  *   `condition` is null for a final rule, and `policyName` is '' when the line has none
  */
 export function parseRuleLine(text, lists) {
+  if (text.length > MAX_RULE_LENGTH) {
+    return { condition: { reason: 'line-too-long' }, policyName: '' };
+  }
   const fields = splitFields(text);
   const isFinal = FINAL_KINDS.has(fields[0].toUpperCase());
   const policyIndex = isFinal ? 1 : 2;

@@ -224,6 +224,11 @@ describe('input', () => {
     );
   });
 
+  test('reads text inside a Markdown fence', () => {
+    const { finalRule } = parseText('```yaml\nrules:\n  - MATCH,DIRECT\n```');
+    expect(finalRule).toEqual({ line: 3, policy: { action: 'direct' } });
+  });
+
   test('refuses a web page', () => {
     expect(parseText('<!DOCTYPE html>\n<p>Sign in</p>').errors).toEqual([
       { line: 1, reason: 'html' },

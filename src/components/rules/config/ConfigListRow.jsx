@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { decodePercent } from '../../../formats/encodings';
 import useFormatters from '../../../hooks/useFormatters';
 import { selectRuleLists } from '../../../store/parsedRuleConfig';
+import { MAX_RULE_COUNT } from '../../../utils/limits';
 import Panel from '../../Panel';
 import Row from '../../Row';
 import StatusChip from '../../StatusChip';
@@ -22,6 +23,9 @@ export default function ConfigListRow({ source }) {
   const { lastError, lastFetchedAt } = storedList ?? {};
 
   function describeState() {
+    if (!source.conditions && lastFetchedAt) {
+      return t('rules.config.listOverLimit', { limit: MAX_RULE_COUNT });
+    }
     if (!source.conditions) {
       return t(
         source.url

@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     gap: 3,
     paddingEnd: 10,
   },
-  copy: { flex: 1, opacity: 0 },
+  copy: { flex: 1, minWidth: 0, opacity: 0 },
 });

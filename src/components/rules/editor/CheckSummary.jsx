@@ -32,7 +32,20 @@ export default function CheckSummary({ check, onOpenProblems }) {
       return (
         <Row
           icon="timer-sand"
+          subtitle={t('rules.text.checkingHint')}
+          subtitleLines={1}
           title={t('rules.text.checking')}
+          tone="neutral"
+        />
+      );
+    }
+    if (!firstProblem && ruleCount === 0) {
+      return (
+        <Row
+          icon="pencil-outline"
+          subtitle={t('rules.text.emptyHint')}
+          subtitleLines={1}
+          title={t('rules.text.empty')}
           tone="neutral"
         />
       );
