@@ -92,6 +92,18 @@ func TestGroupLeavingDeadMemberClosesItsConnections(t *testing.T) {
 	stream.requireClosed()
 }
 
+func TestRequestInFailoverSurvivesDeathOfFirstMember(t *testing.T) {
+	f := newFixture(t)
+	f.config.selectFallbackGroup()
+	f.startTunnel()
+	f.waitForExitIP(f.network.Server(firstServer).Exit.IP)
+
+	f.setFault(firstServer, testbed.FaultStopped)
+
+	// The slow handshake keeps the dial open while the group marks its member dead.
+	require.Equal(t, secondServer, f.fetchCarrier(testbed.SlowHost))
+}
+
 func TestGroupLeavingLiveMemberKeepsItsConnections(t *testing.T) {
 	f := newFixture(t)
 	f.config.selectFallbackGroup()
