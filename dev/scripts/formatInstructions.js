@@ -7,7 +7,7 @@ function formatBackendInstructions(backend) {
   ${testbed.servers['vless-reality'].link}
 
 Then send a request through the tunnel. Any host name is a local test site:
-  curl -x socks5h://${daemon.proxyAddress} --cacert ${testbed.caPath} https://example.org/
+  curl -x socks5h://${daemon.proxyAddress} --cacert ${testbed.caPath} https://example.test/
 
 Subscription with every test server:  ${subscriptionUrl}
 Resolver for address rules:           ${testbed.resolverUrl}

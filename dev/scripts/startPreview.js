@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import axios from 'axios';
 import { EXPO_OFFLINE_ENVIRONMENT } from '../../scripts/expoEnvironment';
 import { DEV_DIRECTORY } from '../../scripts/paths';
 import { waitUntil } from '../harness';
@@ -48,13 +49,14 @@ function spawnExpo(port, backend) {
 
 /** Requests the page's script, so that the first visit does not wait for Metro. */
 async function bundleApp(appUrl, signal) {
+  const http = axios.create({ baseURL: appUrl, proxy: false, signal });
   const page = await waitUntil(
-    () => fetch(appUrl, { signal }).catch(() => signal.throwIfAborted()),
+    () => http.get('/').catch(() => signal.throwIfAborted()),
     { timeoutMs: START_TIMEOUT_MS },
   );
-  const [, scriptPath] = (await page.text()).match(/<script src="(.+?)"/);
-  const script = await fetch(new URL(scriptPath, appUrl), { signal });
-  await script.arrayBuffer();
+  const [, scriptPath] = page.data.match(/<script src="(.+?)"/);
+  // Metro prints a bundling error itself, and recovers when the source is fixed.
+  await http.get(scriptPath, { responseType: 'text', validateStatus: null });
 }
 
 /**
