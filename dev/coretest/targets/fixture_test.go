@@ -14,7 +14,6 @@ import (
 	"wayfork.app/core/failure"
 	"wayfork.app/core/targets"
 	"wayfork.app/dev/testbed"
-	"wayfork.app/dev/testbed/proxies"
 )
 
 const (
@@ -120,8 +119,7 @@ func requireFailureCode(t *testing.T, expectedCode string, err error) {
 func runForEachServer(t *testing.T, network *testbed.Testbed, isIncluded func(*testbed.Server) bool, test func(*testing.T, *testbed.Server)) {
 	var subtests sync.WaitGroup
 	for _, server := range network.Servers {
-		hasEngineRace := server.HasEngineRace() || server.Transport == proxies.HTTP2 || server.Protocol == proxies.AnyTLS
-		if (includesRacyTransports || !hasEngineRace) && (isIncluded == nil || isIncluded(server)) {
+		if (includesRacyTransports || !server.HasEngineRace()) && (isIncluded == nil || isIncluded(server)) {
 			subtests.Go(func() { t.Run(server.Name, func(t *testing.T) { test(t, server) }) })
 		}
 	}

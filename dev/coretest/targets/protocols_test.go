@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"fmt"
 	"io"
+	"net/http"
 	"testing"
 	"time"
 
@@ -44,6 +45,27 @@ func TestUploadArrives(t *testing.T) {
 
 		require.NoError(t, err)
 		require.Equal(t, "1", string(response.body))
+	})
+}
+
+// Vision stops wrapping a connection after its first request and response.
+func TestVisionConnectionCarriesLaterRequestsBothWays(t *testing.T) {
+	network := startTestbed(t)
+	body := sites.GeneratePattern(transferSize)
+	usesVision := func(server *testbed.Server) bool { return server.HasVision }
+	runForEachServer(t, network, usesVision, func(t *testing.T, server *testbed.Server) {
+		client := newFixture(t, network, server.Config).newHTTPClient(network, server.Name)
+		client.Transport.(*http.Transport).DisableKeepAlives = false
+		defer client.CloseIdleConnections()
+		_, err := readResponse(client.Get(siteURL))
+		require.NoError(t, err)
+
+		_, uploadErr := readResponse(client.Post(siteURL+"count/"+server.Name, "", bytes.NewReader(body)))
+		download, downloadErr := readResponse(client.Get(fmt.Sprint(siteURL, "bytes/", transferSize)))
+
+		require.NoError(t, uploadErr)
+		require.NoError(t, downloadErr)
+		require.True(t, bytes.Equal(body, download.body), "the body differs")
 	})
 }
 
