@@ -50,6 +50,23 @@ test('malformed lines block saving and are listed by number', async ({
   await expectCarrier(daemon, 'example.org', 'shadowsocks');
 });
 
+test('line numbers stay beside their lines when a line wraps', async ({
+  page,
+}) => {
+  await typeConfig(page, [
+    `RULE-SET,https://lists.example/${'a'.repeat(150)},PROXY`,
+    'FINAL,DIRECT',
+  ]);
+  const textBottom = await getEditor(page).evaluate(input => {
+    input.style.maxHeight = '0';
+    return input.getBoundingClientRect().top + input.scrollHeight;
+  });
+  const { y, height } = await page
+    .getByText('2', { exact: true })
+    .boundingBox();
+  expect(y + height).toBeCloseTo(textBottom, 0);
+});
+
 test('leaving the editor with changes asks first', async ({ page }) => {
   await typeConfig(page, ['FINAL,DIRECT']);
   await goBack(page);

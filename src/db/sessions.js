@@ -51,6 +51,15 @@ export function writeSessionLog(database, { sessions, cursor, minStartedAt }) {
   });
 }
 
+export function deleteSessionsBefore(database, minStartedAt) {
+  return database.runQuery(connection =>
+    connection.runAsync(
+      'DELETE FROM sessions WHERE started_at < ?',
+      minStartedAt,
+    ),
+  );
+}
+
 export function deleteSessions(database) {
   return database.runQuery(SESSIONS_TABLE.deleteAllRecords);
 }

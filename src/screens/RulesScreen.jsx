@@ -1,4 +1,5 @@
-import { useCallback, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
@@ -24,6 +25,8 @@ export default function RulesScreen({ navigation }) {
   const getAppLabel = useAppLabels();
   const rules = useSelector(selectRules);
   const [menuRule, setMenuRule] = useState(null);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const editRule = useCallback(
     rule => navigation.navigate('RuleEditor', { ruleId: rule.id }),
     [navigation],
@@ -56,6 +59,7 @@ export default function RulesScreen({ navigation }) {
   return (
     <Screen tabIcon={TAB_ICONS.Rules} title={t('common.tabs.Rules')}>
       <ReorderableList
+        ref={listRef}
         contentContainerStyle={styles.content}
         data={rules}
         keyExtractor={rule => rule.id}

@@ -10,6 +10,7 @@ import {
   selectRuleConfig,
   selectRuleLists,
 } from './parsedRuleConfig';
+import { syncTunnelConfig } from './tunnelConfig';
 
 const DEFAULT_INTERVAL_HOURS = 24;
 /** A missing list often becomes reachable once the tunnel is connected. */
@@ -105,6 +106,8 @@ export function refreshRuleLists({ isForced = false } = {}) {
             isListDue(source, selectStoredList(getState(), source.id))),
       );
       for (let index = 0; index < sources.length; index += BATCH_SIZE) {
+        // A rule change that arrives during a download could close its connection.
+        await dispatch(syncTunnelConfig());
         const downloads = await Promise.all(
           sources
             .slice(index, index + BATCH_SIZE)

@@ -2,6 +2,7 @@ import { createAction } from '@reduxjs/toolkit';
 import { millisecondsInDay } from 'date-fns/constants';
 import {
   deleteSessions,
+  deleteSessionsBefore,
   readSessionLog,
   writeSessionLog,
 } from '../db/sessions';
@@ -61,18 +62,28 @@ async function readJournal(tunnel, startCursor) {
   return { ...page, sessions };
 }
 
+function getMinStartedAt() {
+  return Date.now() - MAX_SESSION_AGE_DAYS * millisecondsInDay;
+}
+
+/** Applies the age limit to SQLite, also for a user who never opens Data. */
+export function pruneSessions() {
+  return (dispatch, getState, { database }) =>
+    deleteSessionsBefore(database, getMinStartedAt());
+}
+
 function loadSessions(minStartedAt) {
   return async (dispatch, getState, { database }) => {
     const { sessions, cursor } = await readSessionLog(database);
     dispatch(sessionsReceived({ sessions, cursor, minStartedAt }));
-    await writeSessionLog(database, { sessions: [], cursor, minStartedAt });
+    await dispatch(pruneSessions());
   };
 }
 
 /** @returns a thunk that resolves to whether the journal holds more */
 function drainBatch() {
   return async (dispatch, getState, { database, device }) => {
-    const minStartedAt = Date.now() - MAX_SESSION_AGE_DAYS * millisecondsInDay;
+    const minStartedAt = getMinStartedAt();
     if (!selectAreSessionsLoaded(getState())) {
       await dispatch(loadSessions(minStartedAt));
     }

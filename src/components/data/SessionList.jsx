@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -54,6 +55,7 @@ export default function SessionList({
   }, []);
 
   useEffect(scrollToTop, [filter, scrollToTop]);
+  useScrollToTop(listRef);
 
   function showNewSessions() {
     scrollToTop();

@@ -1,7 +1,12 @@
 import { findListIdForGeosite } from '../bundledLists';
-import { isHttpUrl } from './destination';
+import { isWebUrl } from '../importLinks';
 
 /** @typedef {import('../../types/formats').RuleListSource} RuleListSource */
+
+/** Public lists have names such as `Apple Music.list`. */
+export function escapeSpaces(url) {
+  return url.replaceAll(' ', '%20');
+}
 
 /** Turns the list names and URLs in rules into conditions, and records the lists in use. */
 export class ListRegistry {
@@ -31,10 +36,10 @@ export class ListRegistry {
         ? { type: 'ruleSet', value: 'lan' }
         : this.resolveBundled(text, text);
     }
-    if (!isHttpUrl(text)) {
-      return { reason: 'invalid-url' };
-    }
-    return this.register({ id: text, url: text, behavior });
+    const url = escapeSpaces(text);
+    return isWebUrl(url)
+      ? this.register({ id: url, url, behavior })
+      : { reason: 'invalid-url' };
   }
 
   /**

@@ -1,6 +1,6 @@
 import { findGroupProblem } from '../groupGraph';
 import { isValidRegex } from './conditionValues';
-import { isHttpUrl } from './destination';
+import { isWebUrl } from '../importLinks';
 
 /** @typedef {import('./ruleDocument').GroupEntry} GroupEntry */
 
@@ -92,7 +92,7 @@ function parseGroup(entry, policies, reportProblem) {
     includeAll,
     filter,
     excludeFilter: readFilter('exclude-filter'),
-    testUrl: readOption('url', isHttpUrl),
+    testUrl: readOption('url', isWebUrl),
     intervalSec: readInteger('interval') || null,
     toleranceMs: readInteger('tolerance'),
   };

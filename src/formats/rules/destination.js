@@ -27,7 +27,3 @@ export function parseDestination(text) {
   const port = Number(portText ?? defaultPort);
   return host && isValidPort(port) ? { host, port } : null;
 }
-
-export function isHttpUrl(text) {
-  return /^https?:\/\/./i.test(text) && parseDestination(text) !== null;
-}

@@ -1,5 +1,6 @@
-import { isHttpUrl } from './destination';
+import { isWebUrl } from '../importLinks';
 import { parseListEntries } from './listEntries';
+import { escapeSpaces } from './ListRegistry';
 
 const SECONDS_PER_HOUR = 3600;
 const BINARY_LIST_NAME = /([^/]+)\.mrs(?:\?|$)/;
@@ -19,7 +20,7 @@ export function* parseProviders(entries, problems) {
 function* parseProvider({ name, options, payload }, problems) {
   const readText = key =>
     typeof options[key] === 'string' ? options[key] : '';
-  const url = readText('url');
+  const url = escapeSpaces(readText('url'));
   const behavior =
     ['domain', 'ipcidr'].find(
       kind => kind === readText('behavior').toLowerCase(),
@@ -30,7 +31,7 @@ function* parseProvider({ name, options, payload }, problems) {
   }
   // A binary list is usually a GEOSITE category, named by its file.
   const binaryListName = BINARY_LIST_NAME.exec(url)?.[1];
-  if (binaryListName || options.format === 'mrs' || !isHttpUrl(url)) {
+  if (binaryListName || options.format === 'mrs' || !isWebUrl(url)) {
     return { bundledName: binaryListName ?? name };
   }
   const intervalHours = Math.ceil(

@@ -29,6 +29,7 @@ test.each([
   ['PROTOCOL,tcp', 'network', 'tcp'],
   ['PROCESS-NAME,com.UCMobile', 'app', 'com.UCMobile'],
   ['GEOSITE,category-ads-all', 'ruleSet', 'ads'],
+  ['RULE-SET,https://a.example/x y', 'list', 'https://a.example/x%20y'],
   ['RULE-SET,LAN', 'ruleSet', 'lan'],
   ['DOMAIN-SET,https://a.example/x', 'list', 'https://a.example/x'],
 ])('reads %s', (conditionText, type, value) => {

@@ -2,39 +2,16 @@ import { millisecondsInDay } from 'date-fns/constants';
 import {
   clearSessions,
   drainSessions,
+  pruneSessions,
   selectSessions,
 } from '../../../src/store/sessions';
 import { MAX_SESSION_COUNT } from '../../../src/utils/limits';
 import { createTestStore } from '../../support/createTestStore';
-
-const START_TIME = Date.now();
+import { createSession, START_TIME } from '../../support/sessionFixtures';
 
 let store;
 let device;
 let connection;
-
-function createSession(index, fields) {
-  return {
-    id: `session-${index}`,
-    startedAt: START_TIME + index,
-    network: 'tcp',
-    host: "o'hara.example",
-    ip: '',
-    port: 443,
-    appPackage: 'com.example.browser',
-    ruleId: 'builtin:final',
-    ruleText: 'FINAL',
-    action: 'proxy',
-    serverId: 'server-1',
-    serverName: 'Tokyo',
-    upBytes: 10,
-    downBytes: 20,
-    durationMs: 30,
-    open: false,
-    failure: null,
-    ...fields,
-  };
-}
 
 function journalAndDrain(sessions) {
   device.tunnel.addSessions(sessions);
@@ -125,6 +102,14 @@ test('deletes a session after 7 days, even without new traffic', async () => {
   await store.dispatch(drainSessions());
   expect(getSessionIds()).toEqual(['session-2']);
   expect(await readStoredIds()).toEqual(['session-2']);
+});
+
+test('pruning deletes expired sessions without loading the log', async () => {
+  await journalAndDrain([createSession(1)]);
+  ({ store } = await createTestStore(device));
+  jest.spyOn(Date, 'now').mockReturnValue(START_TIME + 8 * millisecondsInDay);
+  await store.dispatch(pruneSessions());
+  expect(await readStoredIds()).toEqual([]);
 });
 
 test('Clear empties SQLite and the journal', async () => {

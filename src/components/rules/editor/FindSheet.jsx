@@ -62,7 +62,6 @@ export default function FindSheet({ pagedText, onSelectLine, onDismiss }) {
       title={t('rules.text.find')}
       visible>
       <SearchField
-        autoFocus
         label={t('rules.text.findField')}
         onChangeText={setSearchText}
         value={searchText}
