@@ -85,3 +85,13 @@ func TestSettingsThatBreakAnEngineAreCorrected(t *testing.T) {
 		})
 	}
 }
+
+func TestHysteria2WithAPortRange(t *testing.T) {
+	network := startTestbed(t)
+	server := editOutbound(t, network.Server("hysteria2").Config, func(outbound object) {
+		outbound["server_ports"] = []string{fmt.Sprintf("%[1]v:%[1]v", outbound["server_port"])}
+		delete(outbound, "server_port")
+	})
+
+	requireCarried(t, newFixture(t, network, server), network, server.ID)
+}
