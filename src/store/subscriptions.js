@@ -17,10 +17,7 @@ const REQUEST_FIELDS = ['url', 'userAgent', 'deviceId', 'fetchDirectly'];
 
 /** Refreshes each subscription whose interval has passed or that waits for a network. */
 export function refreshDueSubscriptions() {
-  return async (dispatch, getState, { device }) => {
-    if (!(await device.network.isOnline())) {
-      return;
-    }
+  return async (dispatch, getState) => {
     const state = getState();
     const dueSubscriptions = selectSubscriptions(state).filter(
       subscription =>
