@@ -28,7 +28,7 @@ export default function RouteCheckScreen() {
   });
 
   return (
-    <Screen isLoading={isLoading} title={t('rules.check.title')}>
+    <Screen isLoading={isLoading} title={t('rules.check.heading')}>
       <ScrollContent>
         <FormField
           autoFocus

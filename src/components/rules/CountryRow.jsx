@@ -29,7 +29,7 @@ export default function CountryRow() {
   return (
     <PickerRow
       createOptions={createOptions}
-      description={t('rules.country.description')}
+
       leading={
         code ? (
           <SquareAvatar emoji={toFlagEmoji(code)} tone="neutral" />

@@ -1,13 +1,13 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { parseDestination } from '../../formats/rules';
+import { isHttpUrl } from '../../formats/rules';
 import ActionButton from '../ActionButton';
 import FormField from '../FormField';
 import Sheet from '../Sheet';
 
 function validateResolverUrl(text) {
-  const isValid =
-    /^https:\/\/\S+$/.test(text.trim()) && parseDestination(text) !== null;
+  const url = text.trim();
+  const isValid = url.startsWith('https://') && isHttpUrl(url);
   return isValid || 'rules.resolver.invalidUrl';
 }
 

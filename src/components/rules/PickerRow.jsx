@@ -7,7 +7,7 @@ import PickerList from './PickerList';
 /** A Row that opens a PickerList. `createOptions` runs only while that is open. */
 export default function PickerRow({
   sheetTitle,
-  description,
+
   createOptions,
   value,
   onChange,
@@ -36,7 +36,6 @@ export default function PickerRow({
       />
       {isOpen && (
         <Sheet
-          description={description}
           isFullHeight
           onDismiss={() => setIsOpen(false)}
           title={sheetTitle ?? rowProps.title}

@@ -1,3 +1,4 @@
+import { isWebUrl } from '../importLinks';
 import { normalizeAddress, normalizeDomain } from './addresses';
 import { isValidPort } from './ports';
 
@@ -26,4 +27,9 @@ export function parseDestination(text) {
     : normalizeDomain(hostText);
   const port = Number(portText ?? defaultPort);
   return host && isValidPort(port) ? { host, port } : null;
+}
+
+/** Whether `text` is a web URL with a valid host and port. */
+export function isHttpUrl(text) {
+  return isWebUrl(text) && parseDestination(text) !== null;
 }

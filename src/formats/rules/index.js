@@ -1,4 +1,4 @@
-export { parseDestination } from './destination';
+export { isHttpUrl, parseDestination } from './destination';
 export { fillRuleLists } from './listContents';
 export { countRules, parseRuleConfig } from './ruleConfig';
 export { parseRuleList } from './ruleList';

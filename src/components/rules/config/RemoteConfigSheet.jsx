@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { isWebUrl } from '../../../formats/importLinks';
+import { isHttpUrl } from '../../../formats/rules';
 import useRunThunk from '../../../hooks/useRunThunk';
 import { selectRuleConfig } from '../../../store/parsedRuleConfig';
 import {
@@ -21,7 +21,7 @@ import Sheet from '../../Sheet';
 import { createIntervalOptions, DEFAULT_UPDATE_HOURS } from './updateIntervals';
 
 function validateUrl(text) {
-  return isWebUrl(text.trim()) || 'rules.remote.invalidUrl';
+  return isHttpUrl(text.trim()) || 'rules.remote.invalidUrl';
 }
 
 /** It stays mounted while hidden, so that a dismissal loses no typed text. */
