@@ -1,4 +1,5 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const importPlugin = require('eslint-plugin-import');
 const globals = require('globals');
 
 const HERMES_GLOBALS = {
@@ -44,7 +45,16 @@ module.exports = [
   {
     files: ['**/*.{js,jsx,mjs}'],
     languageOptions: { globals: { ...globals.es2021, ...HERMES_GLOBALS } },
+    plugins: { import: importPlugin },
+    settings: {
+      'import/extensions': ['.js', '.jsx', '.mjs'],
+      'import/ignore': ['node_modules'],
+      'import/resolver': { node: { extensions: ['.js', '.jsx'] } },
+    },
     rules: {
+      // Without a type checker, nothing else finds an import of a missing export.
+      'import/default': 'error',
+      'import/named': 'error',
       'no-undef': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       // React Native Paper takes icons and accessories as render props.
@@ -59,6 +69,7 @@ module.exports = [
     files: ['{bench,dev,e2e}/**/*.{js,jsx,mjs}'],
     languageOptions: { globals: globals.browser },
   },
+  { files: ['test/**/*.{js,jsx}'], languageOptions: { globals: globals.jest } },
   restrictImports(['src/**/*.{js,jsx}'], []),
   restrictImports(['src/{components,hooks}/**/*.{js,jsx}'], APP),
   restrictImports(['src/store/**/*.js'], UI),

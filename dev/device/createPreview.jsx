@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
+import './preview.css';
 
 /** Wraps `App` in a phone-wide frame that has the language's direction. */
 export function createPreview(App, { isFakeTunnel }) {
@@ -19,7 +20,7 @@ export function createPreview(App, { isFakeTunnel }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 480 },
+  frame: { flex: 1, marginHorizontal: 'auto', maxWidth: 480 },
   banner: {
     padding: 4,
     backgroundColor: '#FFDEA6',

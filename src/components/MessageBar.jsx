@@ -6,13 +6,13 @@ import { useDispatch, useSelector } from 'react-redux';
 import useRunThunk from '../hooks/useRunThunk';
 import { saveChange } from '../store/configuration';
 import { dismissMessage } from '../store/messages';
-import { MIN_TOUCH_SIZE } from '../utils/theme';
+import { MIN_TOUCH_SIZE, TAB_BAR_HEIGHT } from '../utils/theme';
 
-/** Clears the tab bar and the FAB above it. */
-const BOTTOM_OFFSET = 152;
+/** The height of a FAB or a bottom button, with its margin. */
+const MAIN_ACTION_HEIGHT = 72;
 
 /** The app's one snackbar. */
-export default function MessageBar() {
+export default function MessageBar({ isAboveTabs }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const runThunk = useRunThunk();
@@ -22,6 +22,7 @@ export default function MessageBar() {
     return null;
   }
 
+  const bottomOffset = MAIN_ACTION_HEIGHT + (isAboveTabs ? TAB_BAR_HEIGHT : 0);
   const undoAction = message.undoChange && {
     label: t('common.undo'),
     contentStyle: styles.action,
@@ -35,7 +36,7 @@ export default function MessageBar() {
       onDismiss={() => dispatch(dismissMessage())}
       pointerEvents={undoAction ? 'auto' : 'none'}
       visible
-      wrapperStyle={{ bottom: Math.max(BOTTOM_OFFSET, keyboardHeight) }}>
+      wrapperStyle={{ bottom: Math.max(bottomOffset, keyboardHeight) }}>
       {t(message.code, message.values)}
     </Snackbar>
   );

@@ -10,8 +10,8 @@ import {
 } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, SPACING } from '../utils/theme';
 
-/** The library adds its drag handle above the height that it is given. */
-const HANDLE_HEIGHT = 25;
+/** The library's drag handle, which takes part of the sheet's height. */
+const HANDLE_HEIGHT = 40;
 const OPEN_DURATION_MS = 300;
 
 /** The backdrop and surface of an open Sheet. */
@@ -67,7 +67,7 @@ export default function SheetBody({
         disableBodyPanning
         disableKeyboardHandling
         dragHandleStyle={{ backgroundColor: colors.outline }}
-        height={height}
+        height={height + HANDLE_HEIGHT}
         modal={false}
         onClose={onDismiss}
         openDuration={OPEN_DURATION_MS}

@@ -1,9 +1,11 @@
 import { IMPORT_LINK_SCHEMES } from './importLinks';
+import { SHARE_LINK_SCHEMES } from './protocols';
 
 /** @type {import('../types/tunnel').ControlCommand[]} */
 export const CONTROL_COMMANDS = ['start', 'stop', 'toggle'];
 
 const APP_SCHEME = 'wayfork';
+const IMPORT_SCHEMES = [...SHARE_LINK_SCHEMES, ...IMPORT_LINK_SCHEMES];
 
 export function formatControlLink(command, key) {
   return `${APP_SCHEME}://${command}?key=${key}`;
@@ -18,7 +20,7 @@ export function parseAppLink(url) {
     /^([^:]+):\/\/([^/?#]*)/.exec(url.toLowerCase()) ?? [];
   if (scheme !== APP_SCHEME) {
     return {
-      type: IMPORT_LINK_SCHEMES.includes(scheme) ? 'import' : 'unknown',
+      type: IMPORT_SCHEMES.includes(scheme) ? 'import' : 'unknown',
     };
   }
   if (CONTROL_COMMANDS.includes(host)) {

@@ -42,12 +42,14 @@ export default function RootNavigator() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   const [isReady, setIsReady] = useState(false);
+  const [areTabsVisible, setAreTabsVisible] = useState(true);
   useForegroundSync();
   useLanguageSync();
 
   return (
     <NavigationContainer
       onReady={() => setIsReady(true)}
+      onStateChange={state => setAreTabsVisible(state.index === 0)}
       theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen component={TabNavigator} name="Tabs" />
@@ -72,7 +74,7 @@ export default function RootNavigator() {
         <Stack.Screen component={TailscaleScreen} name="Tailscale" />
       </Stack.Navigator>
       {isReady && <LinkHandler />}
-      <MessageBar />
+      <MessageBar isAboveTabs={areTabsVisible} />
     </NavigationContainer>
   );
 }

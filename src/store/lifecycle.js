@@ -4,6 +4,7 @@ import { loadConfiguration } from './configuration';
 import { loadLatencies } from './latencies';
 import { refreshDueRuleConfig } from './ruleConfig';
 import { selectSettings } from './selectors';
+import { pruneSessions } from './sessions';
 import { updateSettings } from './settings';
 import { refreshDueSubscriptions } from './subscriptions';
 import { refreshTunnelState } from './tunnel';
@@ -56,6 +57,7 @@ export function runScheduledRefresh() {
     await Promise.all([
       dispatch(refreshDueSubscriptions()),
       dispatch(refreshDueRuleConfig()),
+      dispatch(pruneSessions()),
     ]);
     // Android may end a background task's process as soon as the task returns.
     await dispatch(syncTunnelConfig());

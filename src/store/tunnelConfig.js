@@ -1,4 +1,4 @@
-import { shallowEqual } from 'react-redux';
+import isEqual from 'fast-deep-equal';
 import { compileTunnelConfig } from '../routing';
 import { AppError } from '../utils/AppError';
 import { createTaskQueue } from '../utils/createTaskQueue';
@@ -28,10 +28,11 @@ function buildTunnelConfig() {
 }
 
 async function sendConfig(tunnel, config, appliedConfig) {
+  // The large parts are memoized, so they compare by identity.
   const changedKeys = Object.keys(config).filter(
-    key => !shallowEqual(config[key], appliedConfig?.[key]),
+    key => !isEqual(config[key], appliedConfig?.[key]),
   );
-  const isSelectionOnly = shallowEqual(changedKeys, ['selectedTargetId']);
+  const isSelectionOnly = isEqual(changedKeys, ['selectedTargetId']);
   if (isSelectionOnly && config.selectedTargetId) {
     await tunnel.switchTarget(config.selectedTargetId);
   } else if (changedKeys.length > 0) {

@@ -1,8 +1,9 @@
-export const BRAND_COLOR = '#0B6E69';
+export const BRAND_COLOR = '#0F6583';
 
 export const SPACING = { small: 6, medium: 10, large: 16, extraLarge: 24 };
 export const CARD_RADIUS = 12;
 export const MIN_TOUCH_SIZE = 48;
+export const TAB_BAR_HEIGHT = 76;
 /** Bottom padding that lets a list's last row scroll clear of the FAB. */
 export const FAB_CLEARANCE = 96;
 

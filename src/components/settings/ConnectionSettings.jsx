@@ -54,7 +54,7 @@ export default function ConnectionSettings() {
         title={t('settings.apps.title')}
       />
       <NavigationRow
-        icon="dots-grid"
+        icon="lan"
         onPress={() => navigation.navigate('Tailscale')}
         subtitle={t(`settings.tailscale.status.${tailscaleState}`)}
         title={t('settings.tailscale.title')}

@@ -34,7 +34,7 @@ export default function TailscaleControls() {
     <>
       <Panel>
         <SwitchRow
-          icon="dots-grid"
+          icon="lan"
           onChange={setIsEnabled}
           subtitle={t(`settings.tailscale.status.${status}`)}
           title={t('settings.tailscale.enable')}
@@ -71,7 +71,7 @@ export default function TailscaleControls() {
           tone="warning"
         />
       )}
-      {status === 'needsLogin' && <TailscaleSignIn />}
+      {isEnabled && !isRunning && <TailscaleSignIn />}
       {isRunning && <SectionTitle title={t('settings.tailscale.peers')} />}
       <ConfirmDialog
         confirmLabel={t('settings.tailscale.signOut')}

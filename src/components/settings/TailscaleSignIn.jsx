@@ -13,7 +13,7 @@ export default function TailscaleSignIn() {
   const { t } = useTranslation();
   const { links } = useDevice();
   const runThunk = useRunThunk();
-  const loginUrl = useSelector(state => state.tunnel.tailscale.loginUrl);
+  const { status, loginUrl } = useSelector(state => state.tunnel.tailscale);
   const [isAwaitingUrl, setIsAwaitingUrl] = useState(false);
   const [isKeySheetOpen, setIsKeySheetOpen] = useState(false);
   const { control, handleSubmit, reset } = useForm({
@@ -40,6 +40,10 @@ export default function TailscaleSignIn() {
     runThunk(signInTailscale(authKey.trim()));
   });
 
+  // It stays mounted while connecting, which precedes the sign-in URL.
+  if (status !== 'needsLogin') {
+    return null;
+  }
   return (
     <>
       <ActionButton

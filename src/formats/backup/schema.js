@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { PROTOCOLS, validateServer } from '../protocols';
+import {
+  normalizeServer,
+  PROTOCOLS,
+  validateNormalizedServer,
+} from '../protocols';
 
 const id = z.string().min(1);
 const optionalText = z.string().nullable();
@@ -26,8 +30,9 @@ export const RECORD_SCHEMAS = {
       position: z.number(),
       stale: z.boolean(),
     })
+    .transform(normalizeServer)
     .superRefine((server, context) => {
-      for (const field of Object.keys(validateServer(server))) {
+      for (const field of Object.keys(validateNormalizedServer(server))) {
         context.addIssue({ code: 'custom', path: [field] });
       }
     }),

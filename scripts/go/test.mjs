@@ -1,0 +1,21 @@
+// Runs the Go tests of the core and of dev/ under the race detector.
+import { execFileSync } from 'node:child_process';
+import {
+  BUILD_TAGS,
+  GO_MODULE_DIRECTORIES,
+  RACE_FLAGS,
+  runGo,
+} from './toolchain.js';
+
+execFileSync('node', ['scripts/rule-data/build.mjs'], { stdio: 'inherit' });
+
+for (const directory of GO_MODULE_DIRECTORIES) {
+  runGo(directory, [
+    'test',
+    '-tags',
+    BUILD_TAGS,
+    ...RACE_FLAGS,
+    '-timeout=20m',
+    './...',
+  ]);
+}
