@@ -16,10 +16,6 @@ let device;
 
 async function openTab(name) {
   const tab = await screen.findByRole('tab', { name });
-  // Paper's tab bar ignores presses until it has been measured.
-  fireEvent(tab, 'layout', {
-    nativeEvent: { layout: { width: 400, height: 80 } },
-  });
   await act(async () => fireEvent.press(tab));
 }
 
