@@ -13,10 +13,10 @@ import (
 	"sync/atomic"
 	"time"
 
-	"golang.org/x/net/http2"
 	"tailscale.com/control/controlhttp/controlhttpserver"
 	"tailscale.com/control/ts2021"
 	"tailscale.com/net/netmon"
+	"tailscale.com/net/netutil"
 	"tailscale.com/net/tsdial"
 	"tailscale.com/tailcfg"
 	"tailscale.com/tstest/integration/testcontrol"
@@ -117,7 +117,6 @@ func (c *controlServer) serveNoise(writer http.ResponseWriter, request *http.Req
 	if err != nil {
 		return
 	}
-	defer conn.Close()
 	silentLog := logger.StdLogger(logger.Discard)
 	// The backend panics on a path that it does not know, so only these two pass.
 	routes := http.NewServeMux()
@@ -128,7 +127,9 @@ func (c *controlServer) serveNoise(writer http.ResponseWriter, request *http.Req
 		FlushInterval: -1,
 		ErrorLog:      silentLog,
 	})
-	new(http2.Server).ServeConn(conn, &http2.ServeConnOpts{BaseConfig: &http.Server{Handler: routes, ErrorLog: silentLog}})
+	server := &http.Server{Handler: routes, ErrorLog: silentLog, Protocols: &http.Protocols{}}
+	server.Protocols.SetUnencryptedHTTP2(true)
+	server.Serve(netutil.NewOneConnListener(conn, nil))
 }
 
 func (c *controlServer) serveRegister(writer http.ResponseWriter, request *http.Request) {

@@ -1,3 +1,4 @@
+/* global describe, expect */
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 import { canRunProgram } from '../../../scripts/android/prerequisites';
