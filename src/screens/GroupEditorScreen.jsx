@@ -25,6 +25,11 @@ import { selectGroups } from '../store/selectors';
 import { MAX_GROUP_DEPTH } from '../utils/limits';
 import { SPACING } from '../utils/theme';
 
+/** Keeps the focused field of the list's header, and its error, above the keyboard. */
+function renderScrollView(scrollProps) {
+  return <KeyboardAwareScrollView bottomOffset={64} {...scrollProps} />;
+}
+
 export default function GroupEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
   const runThunk = useRunThunk();
@@ -102,7 +107,7 @@ export default function GroupEditorScreen({ navigation, route }) {
             onRemove={() => membersField.onChange(getOtherMemberIds(member))}
           />
         )}
-        renderScrollComponent={KeyboardAwareScrollView}
+        renderScrollComponent={renderScrollView}
       />
       <MainFab
         icon="playlist-plus"

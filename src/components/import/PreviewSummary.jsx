@@ -18,6 +18,10 @@ export default function PreviewSummary({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { servers, subscriptions, skipped } = preview;
+  const entryCount = servers.length + subscriptions.length;
+  if (entryCount === 0 && skipped.length === 0) {
+    return null;
+  }
   const counts = [
     subscriptions.length > 0 &&
       t('import.subscriptionCount', { count: subscriptions.length }),
@@ -34,7 +38,7 @@ export default function PreviewSummary({
         </Text>
         <SkippedButton skipped={skipped} />
       </View>
-      {servers.length + subscriptions.length > 1 && (
+      {entryCount > 1 && (
         <IconAction
           icon={
             areAllChecked

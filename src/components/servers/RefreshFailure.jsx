@@ -33,5 +33,5 @@ export default function RefreshFailure({ subscription }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: SPACING.medium, marginTop: SPACING.small },
+  notice: { marginHorizontal: SPACING.medium, marginVertical: SPACING.small },
 });

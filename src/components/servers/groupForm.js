@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { isHttpUrl } from '../../formats/rules/destination';
 import { findNestingError } from '../../store/groups';
-import { isValidUrl } from './isValidUrl';
 
 export const GROUP_TYPES = ['select', 'fastest', 'fallback'];
 
@@ -18,7 +18,7 @@ export function createGroupFormSchema(groupId, storedGroups) {
   return z.object({
     name: z.string().trim().min(1, 'servers.groupEditor.nameRequired'),
     type: z.enum(GROUP_TYPES),
-    testUrl: z.string().trim().refine(isValidUrl, 'servers.invalidUrl'),
+    testUrl: z.string().trim().refine(isHttpUrl, 'servers.invalidUrl'),
     intervalSec: createIntegerSchema(
       10,
       86_400,

@@ -1,14 +1,14 @@
 import { z } from 'zod';
+import { isHttpUrl } from '../../formats/rules/destination';
 import { parseServerList } from '../../formats/servers';
 import { runToCompletion } from '../../utils/timeSlicing';
-import { isValidUrl } from './isValidUrl';
 
 /** Android's HTTP client refuses any other character in a header value. */
 const PRINTABLE_ASCII = /^[ -~]*$/;
 
 /** Takes the URL out of another client's add-subscription link, or of a message. */
 export function extractSubscriptionUrl(text) {
-  if (isValidUrl(text)) {
+  if (isHttpUrl(text)) {
     return text;
   }
   return runToCompletion(parseServerList(text)).subscriptions[0]?.url ?? text;
@@ -19,7 +19,7 @@ export const SUBSCRIPTION_FORM_SCHEMA = z.object({
     .string()
     .trim()
     .transform(extractSubscriptionUrl)
-    .refine(isValidUrl, 'servers.invalidUrl'),
+    .refine(isHttpUrl, 'servers.invalidUrl'),
   name: z.string().trim(),
   intervalHours: z.number().nullable(),
   fetchDirectly: z.boolean(),
