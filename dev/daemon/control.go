@@ -5,6 +5,7 @@ import (
 	"crypto/subtle"
 	"io"
 	"net/http"
+	"net/http/pprof"
 	"strings"
 )
 
@@ -16,6 +17,8 @@ func (d *Daemon) newControlHandler() http.Handler {
 	}))
 	mux.HandleFunc("GET /events", d.platform.serveEvents)
 	mux.HandleFunc("GET /fetch", d.serveFetch)
+	mux.HandleFunc("GET /debug/pprof/", pprof.Index)
+	mux.HandleFunc("GET /debug/pprof/profile", pprof.Profile)
 
 	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		header := writer.Header()

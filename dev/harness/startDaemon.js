@@ -19,6 +19,7 @@ function getPort(address) {
  * @param {Object} [options]
  * @param {string} [options.stateDirectory] - by default a temporary one, which `stop` removes
  * @param {number} [options.proxyPort]
+ * @param {boolean} [options.useTun] - captures this network namespace, and opens no proxy port
  */
 export async function startDaemon(testbed, options = {}) {
   const stateDirectory =
@@ -32,6 +33,7 @@ export async function startDaemon(testbed, options = {}) {
     'http-port': testbed.httpPort,
     'https-port': testbed.httpsPort,
     'proxy-port': options.proxyPort ?? 0,
+    tun: options.useTun ?? false,
   };
   let program = await startProgram('daemon', flags);
   const { url, token, proxyAddress } = program.info;
@@ -50,10 +52,14 @@ export async function startDaemon(testbed, options = {}) {
     );
   }
 
-  /** Kills the process, and starts another on the same ports and state. */
-  async function restartProcess() {
+  async function killProcess() {
     program.child.kill('SIGKILL');
     await program.exited;
+  }
+
+  /** Kills the process, and starts another on the same ports and state. */
+  async function restartProcess() {
+    await killProcess();
     program = await startProgram('daemon', {
       ...flags,
       token,
@@ -86,6 +92,7 @@ export async function startDaemon(testbed, options = {}) {
     setNetwork: network => callDevice('setNetwork', network),
     killEngine: () => callDevice('killEngine'),
     revoke: () => callDevice('revoke'),
+    killProcess,
     restartProcess,
     stop: stopDaemon,
     ...createProxyClient({ proxyAddress, caPath: testbed.caPath }),

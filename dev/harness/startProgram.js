@@ -20,14 +20,18 @@ const STOP_TIMEOUT_MS = 10_000;
  * none outlives this process.
  * @param {'daemon'|'testbed'} name
  * @param {Object<string, string|number|boolean>} flags
+ * @param {string[]} [launcher] - a command that executes the program
  * @returns {Promise<Program>}
  */
-export async function startProgram(name, flags) {
-  const child = spawn(
+export async function startProgram(name, flags, launcher = []) {
+  const [command, ...commandArguments] = [
+    ...launcher,
     path.join(PROGRAM_DIRECTORY, name),
-    Object.entries(flags).map(([flag, value]) => `-${flag}=${value}`),
-    { stdio: ['pipe', 'pipe', 'inherit'] },
-  );
+    ...Object.entries(flags).map(([flag, value]) => `-${flag}=${value}`),
+  ];
+  const child = spawn(command, commandArguments, {
+    stdio: ['pipe', 'pipe', 'inherit'],
+  });
   // `exited` reports a program that died during a write.
   child.stdin.on('error', () => {});
   const exited = once(child, 'close').then(([code, signal]) => code ?? signal);

@@ -31,7 +31,6 @@ import { startProgram } from './startProgram';
  * @prop {string} dnsAddress
  * @prop {number} httpPort
  * @prop {number} httpsPort
- * @prop {string} phoneNamespacePath - for `nsenter --net`; '' without `usePhoneNamespace`
  */
 
 /**
@@ -57,17 +56,22 @@ import { startProgram } from './startProgram';
  * Starts a testbed, once `buildPrograms` has built it. The options are the flags
  * of dev/cmd/testbed. The result is its TestbedInfo with the functions below,
  * which all return promises.
+ *
+ * With `usePhoneNamespace`, this process's network namespace, which must be
+ * empty, becomes the phone's, and the testbed runs in a new one.
  */
 export async function startTestbed({
   useStablePorts = false,
   disableFaults = false,
   usePhoneNamespace = false,
 } = {}) {
-  const program = await startProgram('testbed', {
+  const flags = {
     'stable-ports': useStablePorts,
     'disable-faults': disableFaults,
-    'phone-namespace': usePhoneNamespace,
-  });
+    'phone-namespace': usePhoneNamespace ? `/proc/${process.pid}/ns/net` : '',
+  };
+  const launcher = usePhoneNamespace ? ['unshare', '--net'] : [];
+  const program = await startProgram('testbed', flags, launcher);
   const callTestbed = createRpcClient(program, 'Testbed');
 
   /**

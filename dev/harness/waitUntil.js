@@ -1,12 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const POLL_INTERVAL_MS = 20;
-
 /**
  * Polls `getValue` until it gives a truthy value, and returns that value.
  * @param {() => *} getValue - may be asynchronous
  */
-export async function waitUntil(getValue, { timeoutMs = 20_000 } = {}) {
+export async function waitUntil(
+  getValue,
+  { timeoutMs = 20_000, intervalMs = 20 } = {},
+) {
   // Created before the first await, its stack trace names the caller.
   const timeoutError = new Error(`Condition not met within ${timeoutMs} ms`);
   const deadline = Date.now() + timeoutMs;
@@ -15,7 +16,7 @@ export async function waitUntil(getValue, { timeoutMs = 20_000 } = {}) {
     if (value) {
       return value;
     }
-    await sleep(POLL_INTERVAL_MS);
+    await sleep(intervalMs);
   }
   throw timeoutError;
 }

@@ -24,7 +24,8 @@ type Namespace struct {
 	calls chan func()
 }
 
-func newNamespace() (*Namespace, error) {
+// newNamespace runs enter on a new thread, which then holds the namespace.
+func newNamespace(enter func() error) (*Namespace, error) {
 	n := &Namespace{calls: make(chan func())}
 	go func() {
 		// The thread stays locked, so it ends with this goroutine and never
@@ -36,11 +37,11 @@ func newNamespace() (*Namespace, error) {
 	}()
 	err := n.Call(func() error {
 		n.Path = fmt.Sprintf("/proc/%d/task/%d/ns/net", os.Getpid(), syscall.Gettid())
-		return syscall.Unshare(syscall.CLONE_NEWNET)
+		return enter()
 	})
 	if err != nil {
 		n.close()
-		return nil, fmt.Errorf("create a network namespace: %w", err)
+		return nil, fmt.Errorf("enter a network namespace: %w", err)
 	}
 	return n, nil
 }

@@ -4,9 +4,12 @@ import (
 	"fmt"
 	"net"
 	"net/netip"
+	"os"
 	"os/exec"
 	"slices"
 	"strings"
+
+	"golang.org/x/sys/unix"
 )
 
 // The addresses on the far side of both uplinks, for testbed.Addresses. They are
@@ -58,10 +61,30 @@ type Topology struct {
 // NewTopology builds the topology. It refuses to run unless this process is in
 // an empty network namespace, as under RunIsolated or "unshare -rn".
 func NewTopology() (*Topology, error) {
+	return buildTopology(func() error { return unix.Unshare(unix.CLONE_NEWNET) })
+}
+
+// NewTopologyWithPhone is NewTopology with the existing namespace at
+// namespacePath as the phone. That namespace must be empty too.
+func NewTopologyWithPhone(namespacePath string) (*Topology, error) {
+	namespace, err := os.Open(namespacePath)
+	if err != nil {
+		return nil, err
+	}
+	defer namespace.Close()
+	return buildTopology(func() error {
+		if err := unix.Setns(int(namespace.Fd()), unix.CLONE_NEWNET); err != nil {
+			return err
+		}
+		return verifyIsolation()
+	})
+}
+
+func buildTopology(enterPhone func() error) (*Topology, error) {
 	if err := verifyIsolation(); err != nil {
 		return nil, err
 	}
-	phone, err := newNamespace()
+	phone, err := newNamespace(enterPhone)
 	if err != nil {
 		return nil, err
 	}

@@ -22,19 +22,18 @@ func main() {
 	var options testbed.Options
 	flag.BoolVar(&options.UseStablePorts, "stable-ports", false, "take the same ports in every run, where free")
 	flag.BoolVar(&options.DisableFaults, "disable-faults", false, "put no fault relay in front of the servers")
-	usePhoneNamespace := flag.Bool("phone-namespace", false, `join a phone's network namespace to the testbed; run under "unshare -rn"`)
+	phoneNamespacePath := flag.String("phone-namespace", "", `path of an empty network namespace to connect as the phone; run under "unshare -n"`)
 	flag.Parse()
-	if err := runTestbed(options, *usePhoneNamespace); err != nil {
+	if err := runTestbed(options, *phoneNamespacePath); err != nil {
 		log.Fatal(err)
 	}
 }
 
-func runTestbed(options testbed.Options, usePhoneNamespace bool) (err error) {
+func runTestbed(options testbed.Options, phoneNamespacePath string) (err error) {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
-	var phoneNamespacePath string
-	if usePhoneNamespace {
-		if phoneNamespacePath, options.Addresses, err = createPhoneNamespace(); err != nil {
+	if phoneNamespacePath != "" {
+		if options.Addresses, err = connectPhone(phoneNamespacePath); err != nil {
 			return err
 		}
 	}
@@ -47,7 +46,7 @@ func runTestbed(options testbed.Options, usePhoneNamespace bool) (err error) {
 	if err := rpc.RegisterName("Testbed", &Service{testbed: network}); err != nil {
 		return err
 	}
-	if err := json.NewEncoder(os.Stdout).Encode(describeTestbed(network, phoneNamespacePath)); err != nil {
+	if err := json.NewEncoder(os.Stdout).Encode(describeTestbed(network)); err != nil {
 		return err
 	}
 	go func() {
@@ -62,7 +61,7 @@ func runTestbed(options testbed.Options, usePhoneNamespace bool) (err error) {
 }
 
 // describeTestbed returns the TestbedInfo of dev/harness/startTestbed.js.
-func describeTestbed(network *testbed.Testbed, phoneNamespacePath string) map[string]any {
+func describeTestbed(network *testbed.Testbed) map[string]any {
 	servers := map[string]any{}
 	for _, server := range network.Servers {
 		servers[server.Name] = map[string]any{
@@ -88,7 +87,5 @@ func describeTestbed(network *testbed.Testbed, phoneNamespacePath string) map[st
 		"dnsAddress":  network.DNSAddress,
 		"httpPort":    network.HTTPPort,
 		"httpsPort":   network.HTTPSPort,
-
-		"phoneNamespacePath": phoneNamespacePath,
 	}
 }

@@ -8,6 +8,6 @@ import (
 	"wayfork.app/dev/testbed"
 )
 
-func createPhoneNamespace() (string, *testbed.Addresses, error) {
-	return "", nil, errors.New("-phone-namespace needs Linux")
+func connectPhone(string) (*testbed.Addresses, error) {
+	return nil, errors.New("-phone-namespace needs Linux")
 }
