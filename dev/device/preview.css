@@ -12,3 +12,16 @@ input,
 textarea {
   outline: none;
 }
+
+/* Android takes each paragraph's direction from its first strong character. */
+[dir='rtl'] [dir='auto'] {
+  unicode-bidi: plaintext;
+}
+
+/*
+ * Android mirrors `textAlign: 'left'`, the default of Paper's Text. The
+ * selector matches React Native Web's generated class for that declaration.
+ */
+[dir='rtl'] [dir='auto'][class*='-fdjqy7'] {
+  text-align: right;
+}

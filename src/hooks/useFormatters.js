@@ -16,7 +16,7 @@ const BYTE_UNITS = [
 const formattersByLanguage = new Map();
 
 function createFormatters(language, t) {
-  const locale = LANGUAGES[language].dateLocale;
+  const locale = LANGUAGES[language].loadDateLocale();
   const numberFormat = new Intl.NumberFormat(language, {
     maximumFractionDigits: 1,
   });
