@@ -1,4 +1,3 @@
-import axios from 'axios';
 import { randomUUID } from 'expo-crypto';
 import tunnel from '../../modules/tunnel';
 import { registerBackgroundTask } from './backgroundTask';
@@ -7,6 +6,7 @@ import { clipboard } from './clipboard';
 import { openDatabase } from './database';
 import { files } from './files';
 import { haptics } from './haptics';
+import { createHttpClient } from './http';
 import { links } from './links';
 import { createNetworkAdapter } from './network';
 import { system } from './system';
@@ -15,7 +15,7 @@ import { system } from './system';
 export const androidDevice = {
   tunnel,
   openDatabase,
-  http: axios.create(),
+  http: createHttpClient(),
   createId: randomUUID,
   camera,
   clipboard,
