@@ -25,3 +25,20 @@ textarea {
 [dir='rtl'] [dir='auto'][class*='-fdjqy7'] {
   text-align: right;
 }
+
+/*
+ * Paper positions field labels and button icons with left and right, which
+ * only Android swaps, so the browser keeps both left to right.
+ */
+[dir='rtl'] :has(> [data-testid='text-input-outline']),
+[dir='rtl'] :has(> [data-testid='button-icon-container']) {
+  direction: ltr;
+}
+
+/*
+ * React Native Web resolves `paddingStart` without the `direction` style, so
+ * the config editor's gutter has to follow its padding to the right.
+ */
+[dir='rtl'] [style*='direction: ltr']:has(textarea) {
+  direction: rtl !important;
+}

@@ -16,7 +16,8 @@ const BYTE_UNITS = [
 const formattersByLanguage = new Map();
 
 function createFormatters(language, t) {
-  const locale = LANGUAGES[language].loadDateLocale();
+  const { loadDateLocale, datePattern = 'PP' } = LANGUAGES[language];
+  const locale = loadDateLocale();
   const numberFormat = new Intl.NumberFormat(language, {
     maximumFractionDigits: 1,
   });
@@ -38,9 +39,9 @@ function createFormatters(language, t) {
     formatNumber: value => numberFormat.format(value),
     formatRate: rate =>
       t('common.units.perSecond', { value: formatBytes(rate) }),
-    formatDate: time => format(time, 'PP', { locale }),
+    formatDate: time => format(time, datePattern, { locale }),
     formatTime: time => format(time, 'HH:mm:ss', { locale }),
-    formatDateTime: time => format(time, 'PP HH:mm', { locale }),
+    formatDateTime: time => format(time, `${datePattern} HH:mm`, { locale }),
     formatRelativeTime: time =>
       formatDistanceToNow(time, { addSuffix: true, locale }),
   };

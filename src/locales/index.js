@@ -30,6 +30,8 @@ export const LANGUAGES = {
     name: 'فارسی',
     loadTranslation: () => addBidiControls(require('./fa').default),
     loadDateLocale: () => require('date-fns/locale/fa-IR').faIR,
+    // The default pattern cuts Persian month names off mid-word.
+    datePattern: 'd MMMM y',
   },
 };
 

@@ -42,7 +42,7 @@ export default function TabBar({ navigation, state, insets }) {
           <Text
             adjustsFontSizeToFit
             numberOfLines={1}
-            style={{ color }}
+            style={[styles.label, { color }]}
             variant="labelMedium">
             {t(`common.tabs.${route.name}`)}
           </Text>
@@ -67,5 +67,7 @@ const styles = StyleSheet.create({
     gap: 4,
     minHeight: TAB_BAR_HEIGHT,
   },
+  // With the default spacing, the longest Russian label overflows at 320 dp.
+  label: { letterSpacing: 0 },
   indicator: { paddingHorizontal: 16, paddingVertical: 4, borderRadius: 16 },
 });
