@@ -2,5 +2,5 @@
 
 package targets_test
 
-// The engines' gRPC, HTTP/2, XHTTP and AnyTLS clients have data races of their own.
+// Some transports have data races inside their engine: see HasEngineRace.
 const includesRacyTransports = false

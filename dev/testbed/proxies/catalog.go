@@ -66,7 +66,7 @@ func (d Definition) UsesQUIC() bool {
 // HasEngineRace reports whether using the server trips the race detector inside
 // an engine.
 func (d Definition) HasEngineRace() bool {
-	return d.Transport == GRPC || d.Transport == HTTP2 || d.Transport == XHTTP || d.Protocol == AnyTLS
+	return d.Transport == GRPC || d.Transport == HTTP2 || d.Transport == XHTTP || d.Transport == HTTPHeader || d.Protocol == AnyTLS
 }
 
 const (
