@@ -1,5 +1,6 @@
 // Runs the Go tests of the core and of dev/ under the race detector.
 import { execFileSync } from 'node:child_process';
+import { DEV_DIRECTORY } from '../paths.js';
 import {
   BUILD_TAGS,
   GO_MODULE_DIRECTORIES,
@@ -19,3 +20,12 @@ for (const directory of GO_MODULE_DIRECTORIES) {
     './...',
   ]);
 }
+
+// Some transports race inside their engines, so the run above leaves them out.
+runGo(DEV_DIRECTORY, [
+  'test',
+  '-tags',
+  BUILD_TAGS,
+  '-timeout=20m',
+  './coretest/targets',
+]);
