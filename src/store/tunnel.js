@@ -72,7 +72,13 @@ function receiveTunnelState({ latency = [], ...tunnelState }) {
 /** Reads the whole state, since no events arrive while the UI is hidden. */
 export function refreshTunnelState() {
   return async (dispatch, getState, { device }) => {
-    await dispatch(receiveTunnelState(await device.tunnel.getState()));
+    const stateBeforeRead = getState().tunnel;
+    const reportedState = await device.tunnel.getState();
+    // An event that arrived during the read can be newer than the reply.
+    const currentEntries = Object.entries(reportedState).filter(
+      ([key]) => getState().tunnel[key] === stateBeforeRead[key],
+    );
+    await dispatch(receiveTunnelState(Object.fromEntries(currentEntries)));
   };
 }
 
