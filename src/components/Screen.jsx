@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Appbar, ProgressBar, useTheme } from 'react-native-paper';
+import { Appbar, ProgressBar, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../utils/theme';
 import IconAction from './IconAction';
@@ -25,6 +26,9 @@ export default function Screen({
   const { colors } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  // The header answers the tap before a long list or form has rendered.
+  const [isHeaderShown, setIsHeaderShown] = useState(false);
+  useEffect(() => setIsHeaderShown(true), []);
   const safeAreaStyle = {
     // The tab bar covers the bottom inset.
     marginBottom: tabIcon ? 0 : insets.bottom,
@@ -44,7 +48,17 @@ export default function Screen({
             onPress={() => navigation.goBack()}
           />
         )}
-        <Appbar.Content title={title} titleMaxFontSizeMultiplier={1.4} />
+        {/* Appbar.Content would truncate a title that does not fit. */}
+        <Text
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.4}
+          numberOfLines={1}
+          role="heading"
+          style={styles.title}
+          testID="screen-title"
+          variant="titleLarge">
+          {title}
+        </Text>
         {actions}
       </Appbar.Header>
       <View style={styles.progress}>
@@ -56,7 +70,9 @@ export default function Screen({
           />
         )}
       </View>
-      <View style={[styles.fill, safeAreaStyle]}>{children}</View>
+      <View style={[styles.fill, safeAreaStyle]}>
+        {isHeaderShown && children}
+      </View>
     </View>
   );
 }
@@ -64,5 +80,6 @@ export default function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   tabIcon: { marginHorizontal: SPACING.medium },
+  title: { flex: 1, marginEnd: SPACING.small },
   progress: { height: 4 },
 });

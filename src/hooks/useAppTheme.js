@@ -1,5 +1,5 @@
-import { useMaterial3Theme } from '@pchmn/expo-material3-theme';
-import { useMemo } from 'react';
+import { getMaterial3Theme } from '@pchmn/expo-material3-theme';
+import { useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 import { BRAND_COLOR, STATUS_COLORS } from '../utils/theme';
@@ -9,7 +9,8 @@ const BASE_THEMES = { light: MD3LightTheme, dark: MD3DarkTheme };
 /** Paper's theme in the wallpaper's colours, light or dark as the system is. */
 export default function useAppTheme() {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const { theme } = useMaterial3Theme({ fallbackSourceColor: BRAND_COLOR });
+  // The library's own hook recomputes the palettes on every render.
+  const [theme] = useState(() => getMaterial3Theme(BRAND_COLOR));
   return useMemo(
     () => ({
       ...BASE_THEMES[scheme],

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -24,7 +24,7 @@ function countNewerSessions(liveSessions, shownSessions) {
  * The live log. Its rows hold still while it is paused, scrolled down or
  * touched, and a button counts the connections that arrived meanwhile.
  */
-export default function SessionList({
+function SessionList({
   filter,
   isPaused,
   getAppLabel,
@@ -117,3 +117,5 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
 });
+
+export default memo(SessionList);

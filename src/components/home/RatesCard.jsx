@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
-import { useSelector } from 'react-redux';
+import useFocusedSelector from '../../hooks/useFocusedSelector';
 import useFormatters from '../../hooks/useFormatters';
 import { selectCurrentRates } from '../../store/rates';
 import { SPACING } from '../../utils/theme';
@@ -12,7 +12,7 @@ export default function RatesCard() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatRate } = useFormatters();
-  const { downRate, upRate } = useSelector(selectCurrentRates);
+  const { downRate, upRate } = useFocusedSelector(selectCurrentRates);
 
   function renderRate(direction, rate, color) {
     return (

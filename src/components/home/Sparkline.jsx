@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Line, Polygon, Polyline } from 'react-native-svg';
-import { useSelector } from 'react-redux';
+import useFocusedSelector from '../../hooks/useFocusedSelector';
 import { RATE_HISTORY_MS } from '../../store/rates';
 
 const HEIGHT = 56;
@@ -16,7 +16,7 @@ const MIN_SCALE = 10_000;
 export default function Sparkline() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const samples = useSelector(state => state.rates);
+  const samples = useFocusedSelector(state => state.rates);
   const [width, setWidth] = useState(0);
 
   const scale = Math.max(

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import useSetting from '../../hooks/useSetting';
 import { selectIsTesting } from '../../store/latencyTests';
@@ -25,8 +25,11 @@ export default function useSortedSections() {
     }, [isSorted, isTesting, store]),
   );
 
+  // The sort button changes before the rows do.
+  const sortLatencies = useDeferredValue(isSorted ? latencies : null);
   return useMemo(
-    () => (isSorted ? sortSectionsByLatency(sections, latencies) : sections),
-    [isSorted, latencies, sections],
+    () =>
+      sortLatencies ? sortSectionsByLatency(sections, sortLatencies) : sections,
+    [sections, sortLatencies],
   );
 }
