@@ -1,7 +1,7 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../scripts/createMetroConfig');
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 // SQLite and the QR decoder run as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 // Expo watches only workspaces, and the app's source is in none.

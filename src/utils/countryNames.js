@@ -1,13 +1,14 @@
-import en from 'cldr-localenames-full/main/en/territories.json';
-import fa from 'cldr-localenames-full/main/fa/territories.json';
-import ru from 'cldr-localenames-full/main/ru/territories.json';
-import zh from 'cldr-localenames-full/main/zh/territories.json';
-
-// Hermes has no Intl.DisplayNames.
-const LOCALES = { ...en.main, ...fa.main, ...ru.main, ...zh.main };
+// Hermes has no Intl.DisplayNames. Only the language in use is evaluated.
+const LOADERS_BY_LANGUAGE = {
+  en: () => require('cldr-localenames-full/main/en/territories.json').main.en,
+  fa: () => require('cldr-localenames-full/main/fa/territories.json').main.fa,
+  ru: () => require('cldr-localenames-full/main/ru/territories.json').main.ru,
+  zh: () => require('cldr-localenames-full/main/zh/territories.json').main.zh,
+};
 
 /** @param {string} countryCode - upper-case ISO 3166-1 alpha-2 */
 export function getCountryName(countryCode, language) {
-  const { territories } = (LOCALES[language] ?? LOCALES.en).localeDisplayNames;
+  const loadLocale = LOADERS_BY_LANGUAGE[language] ?? LOADERS_BY_LANGUAGE.en;
+  const { territories } = loadLocale().localeDisplayNames;
   return territories[countryCode] ?? countryCode;
 }

@@ -7,11 +7,8 @@ import {
   isValidPath,
   parseHeaders,
 } from './httpRequest';
-import {
-  XHTTP_MODES,
-  isValidXhttpExtra,
-  normalizeXhttpExtra,
-} from './xhttpExtra';
+import { isValidXhttpExtra, normalizeXhttpExtra } from './xhttpExtra';
+import { XHTTP_MODES } from './xhttpModes';
 
 export const EARLY_DATA_HEADER = 'Sec-WebSocket-Protocol';
 
@@ -155,8 +152,9 @@ export const TRANSPORT_FIELDS = [
     kind: 'text',
     link: ['extra'],
     appliesTo: matchTransport('xhttp'),
-    normalize: normalizeXhttpExtra,
-    isValid: isValidXhttpExtra,
+    // The wrappers keep zod from loading until a server has this field.
+    normalize: text => normalizeXhttpExtra(text),
+    isValid: (text, params) => isValidXhttpExtra(text, params),
     invalidReason: 'xhttp-extra',
   },
 ];

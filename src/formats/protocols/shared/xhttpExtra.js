@@ -12,8 +12,7 @@ import {
   isValidSpiderPath,
 } from './realityFields';
 import { FINGERPRINT_FIELD } from './tlsFields';
-
-export const XHTTP_MODES = ['auto', 'packet-up', 'stream-up', 'stream-one'];
+import { XHTTP_MODES } from './xhttpModes';
 
 /** Panels still write these keys, which Xray no longer reads. */
 const OBSOLETE_KEYS = [

@@ -1,0 +1,1 @@
+export const XHTTP_MODES = ['auto', 'packet-up', 'stream-up', 'stream-one'];
