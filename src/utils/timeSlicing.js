@@ -1,4 +1,10 @@
+import {
+  unstable_LowPriority as LOW_PRIORITY,
+  unstable_scheduleCallback as scheduleCallback,
+} from 'scheduler';
+
 const SLICE_DURATION_MS = 30;
+const PROGRESS_STEP_COUNT = 10;
 
 /**
  * Long work is written once, as a generator that yields between small steps.
@@ -10,13 +16,18 @@ const SLICE_DURATION_MS = 30;
  */
 export async function runInSlices(steps, { onProgress } = {}) {
   let deadline = Date.now() + SLICE_DURATION_MS;
+  let progress;
   for (let step = steps.next(); ; step = steps.next()) {
     if (step.done) {
       return step.value;
     }
+    progress = step.value ?? progress;
     if (Date.now() >= deadline) {
-      if (step.value !== undefined) {
-        onProgress?.(step.value);
+      if (progress !== undefined) {
+        // Each new value renders the screen, which takes time from the work.
+        onProgress?.(
+          Math.floor(progress * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT,
+        );
       }
       await yieldToEventLoop();
       deadline = Date.now() + SLICE_DURATION_MS;
@@ -33,6 +44,10 @@ export function runToCompletion(steps) {
   return step.value;
 }
 
+/**
+ * Resolves after pending taps and renders. It uses React's scheduler, because on
+ * Android a timer waits for the next frame, and stops while the app is hidden.
+ */
 export function yieldToEventLoop() {
-  return new Promise(resolve => setTimeout(resolve, 0));
+  return new Promise(resolve => scheduleCallback(LOW_PRIORITY, resolve));
 }
