@@ -1,10 +1,15 @@
+import { splitIntoBatches } from '../utils/splitIntoBatches';
+
+const BATCH_SIZE = 1000;
+
 function toColumnName(field) {
   return `"${field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`)}"`;
 }
 
 /**
  * Builds the queries of a table whose primary key is `id`. Records cross to and
- * from SQLite as one JSON array, which is many times faster than row by row.
+ * from SQLite as JSON arrays, which is many times faster than row by row. The UI
+ * runs while SQLite works on each batch.
  * @param {string} tableName
  * @param {{scalars: string[], booleans?: string[], objects?: string[]}} fieldsByType -
  *   camelCase record fields, stored in the snake_case columns of the same name
@@ -29,10 +34,12 @@ export function defineTable(
   }
 
   const selectSql = `
-    SELECT json_group_array(json_object(
+    SELECT max(row_id) AS lastRowId, json_group_array(json_object(
       ${fields.map(field => `'${field}', ${toReadExpression(field)}`).join()}
     )) AS records
-    FROM (SELECT * FROM ${tableName} ORDER BY rowid)`;
+    FROM (
+      SELECT rowid AS row_id, * FROM ${tableName}
+      WHERE rowid > ? ORDER BY rowid LIMIT ${BATCH_SIZE})`;
 
   // "WHERE true" stops SQLite from parsing ON CONFLICT as a join constraint.
   const upsertSql = `
@@ -45,11 +52,20 @@ export function defineTable(
   return {
     /** @returns {Promise<Object[]>} every record, in insertion order */
     async readRecords(connection) {
-      const { records } = await connection.getFirstAsync(selectSql);
-      return JSON.parse(records);
+      const batches = [];
+      let lastRowId = 0;
+      do {
+        const row = await connection.getFirstAsync(selectSql, lastRowId);
+        batches.push(JSON.parse(row.records));
+        lastRowId = row.lastRowId;
+      } while (batches.at(-1).length === BATCH_SIZE);
+      return batches.flat();
     },
-    upsertRecords(connection, records) {
-      return connection.runAsync(upsertSql, JSON.stringify(records));
+    /** Atomic only inside a transaction. */
+    async upsertRecords(connection, records) {
+      for (const batch of splitIntoBatches(records, BATCH_SIZE)) {
+        await connection.runAsync(upsertSql, JSON.stringify(batch));
+      }
     },
     deleteRecords(connection, ids) {
       return connection.runAsync(

@@ -7,15 +7,20 @@ import {
 
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
+/** Whether `text` takes more than `maxByteCount` bytes as UTF-8. */
+export function exceedsByteCount(text, maxByteCount) {
+  if (text.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= maxByteCount) {
+    return false;
+  }
+  return (
+    text.length > maxByteCount ||
+    new TextEncoder().encode(text).length > maxByteCount
+  );
+}
+
 /** Throws an AppError if `text` exceeds MAX_INPUT_BYTES as UTF-8. */
 export function assertInputSize(text) {
-  if (text.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_INPUT_BYTES) {
-    return;
-  }
-  if (
-    text.length > MAX_INPUT_BYTES ||
-    new TextEncoder().encode(text).length > MAX_INPUT_BYTES
-  ) {
+  if (exceedsByteCount(text, MAX_INPUT_BYTES)) {
     throw new AppError('errors.limit.inputSize', {
       megabytes: MAX_INPUT_MEGABYTES,
     });

@@ -1,17 +1,17 @@
 import { format } from 'date-fns/format';
-import { writeConfiguration } from '../db/configuration';
 import { assertBackupSize, formatBackup, parseBackup } from '../formats/backup';
-import { AppError } from '../utils/AppError';
 import { runInSlices, yieldToEventLoop } from '../utils/timeSlicing';
-import { loadConfiguration } from './configuration';
+import { replaceConfiguration } from './configuration';
 import { loadLatencies } from './latencies';
 import { selectConfiguration } from './selectors';
 
 export function shareBackup() {
   return async (dispatch, getState, { device }) => {
-    // The progress bar appears before a large configuration is serialized.
+    // The progress bar appears before the first slice.
     await yieldToEventLoop();
-    const text = formatBackup(selectConfiguration(getState()));
+    const text = await runInSlices(
+      formatBackup(selectConfiguration(getState())),
+    );
     const fileName = `wayfork-backup-${format(Date.now(), 'yyyy-MM-dd')}.json`;
     await device.files.shareJsonFile(fileName, text);
   };
@@ -28,13 +28,8 @@ export async function readBackup(file) {
 
 /** @param backup - the result of `readBackup` */
 export function restoreBackup(backup) {
-  return async (dispatch, getState, { database }) => {
-    try {
-      await writeConfiguration(database, backup);
-    } catch {
-      throw new AppError('errors.saveFailed');
-    }
-    await dispatch(loadConfiguration());
+  return async dispatch => {
+    await dispatch(replaceConfiguration(backup));
     await dispatch(loadLatencies());
   };
 }

@@ -1,5 +1,9 @@
 import { createAction } from '@reduxjs/toolkit';
-import { readConfiguration, writeChange } from '../db/configuration';
+import {
+  readConfiguration,
+  writeChange,
+  writeConfiguration,
+} from '../db/configuration';
 import { AppError } from '../utils/AppError';
 import { DEFAULT_SETTINGS, getDefaultSettings } from '../utils/defaultSettings';
 
@@ -63,6 +67,27 @@ export function loadConfiguration() {
     }
     const settings = { ...getDefaultSettings(device), ...stored.settings };
     dispatch(configurationLoaded({ ...stored, settings }));
+  };
+}
+
+/** Stores `configuration` in place of all records and of the settings that it has. */
+export function replaceConfiguration(configuration) {
+  return async (dispatch, getState, { database }) => {
+    const configurationBeforeWrite = getState().configuration;
+    try {
+      await writeConfiguration(database, configuration);
+    } catch {
+      throw new AppError('errors.saveFailed');
+    }
+    if (getState().configuration !== configurationBeforeWrite) {
+      // That change was queued behind the write, so only the database has both.
+      return dispatch(loadConfiguration());
+    }
+    const settings = {
+      ...configurationBeforeWrite.settings,
+      ...configuration.settings,
+    };
+    dispatch(configurationLoaded({ ...configuration, settings }));
   };
 }
 

@@ -2,40 +2,62 @@ import compareVersions from 'semver/functions/compare';
 import parseVersion from 'semver/functions/parse';
 import { AppError } from '../../utils/AppError';
 import { MAX_BACKUP_MEGABYTES, MAX_RULE_COUNT } from '../../utils/limits';
-import { assertServerCount } from '../inputLimit';
+import { splitIntoBatches } from '../../utils/splitIntoBatches';
+import { assertServerCount, exceedsByteCount } from '../inputLimit';
 import { assertValidReferences } from './references';
 import { RECORD_SCHEMAS, SETTINGS_SCHEMA } from './schema';
 
 const BACKUP_FORMAT = 'wayfork-backup';
 const BACKUP_VERSION = '1.0.0';
+const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 const RECORDS_PER_STEP = 100;
 
+function createSizeError() {
+  return new AppError('errors.backup.tooLarge', {
+    megabytes: MAX_BACKUP_MEGABYTES,
+  });
+}
+
 export function assertBackupSize(byteCount) {
-  if (byteCount > MAX_BACKUP_MEGABYTES * 1024 * 1024) {
-    throw new AppError('errors.backup.tooLarge', {
-      megabytes: MAX_BACKUP_MEGABYTES,
-    });
+  if (byteCount > MAX_BACKUP_BYTES) {
+    throw createSizeError();
   }
+}
+
+/** @returns {Generator<undefined, string>} the same as `JSON.stringify(records)` */
+function* stringifyRecords(records) {
+  const batchTexts = [];
+  for (const batch of splitIntoBatches(records, RECORDS_PER_STEP)) {
+    batchTexts.push(JSON.stringify(batch).slice(1, -1));
+    yield;
+  }
+  return `[${batchTexts.join()}]`;
 }
 
 /**
  * @param {import('../../types/configuration').Configuration} configuration
- * @returns {string} the backup file's text
+ * @returns {Generator<undefined, string>} the backup file's text
  * @throws {AppError} rather than write a file too large to restore
  */
-export function formatBackup(configuration) {
-  const text = JSON.stringify({
-    format: BACKUP_FORMAT,
-    version: BACKUP_VERSION,
-    servers: configuration.servers,
-    subscriptions: configuration.subscriptions,
-    groups: configuration.groups,
-    rules: configuration.rules,
-    configs: configuration.ruleConfigs,
-    lists: configuration.ruleLists,
-    settings: SETTINGS_SCHEMA.parse(configuration.settings),
-  });
-  assertBackupSize(new TextEncoder().encode(text).length);
+export function* formatBackup(configuration) {
+  const jsonByKey = {
+    format: JSON.stringify(BACKUP_FORMAT),
+    version: JSON.stringify(BACKUP_VERSION),
+    servers: yield* stringifyRecords(configuration.servers),
+    subscriptions: yield* stringifyRecords(configuration.subscriptions),
+    groups: yield* stringifyRecords(configuration.groups),
+    rules: yield* stringifyRecords(configuration.rules),
+    configs: yield* stringifyRecords(configuration.ruleConfigs),
+    lists: yield* stringifyRecords(configuration.ruleLists),
+    settings: JSON.stringify(SETTINGS_SCHEMA.parse(configuration.settings)),
+  };
+  const members = Object.entries(jsonByKey).map(
+    ([key, json]) => `"${key}":${json}`,
+  );
+  const text = `{${members.join()}}`;
+  if (exceedsByteCount(text, MAX_BACKUP_BYTES)) {
+    throw createSizeError();
+  }
   return text;
 }
 
@@ -77,9 +99,7 @@ function* parseRecords(values, key) {
   const records = [];
   for (const [index, value] of values.entries()) {
     records.push(parseValue(RECORD_SCHEMAS[key], value, key, index));
-    if (index % RECORDS_PER_STEP === 0) {
-      yield;
-    }
+    yield;
   }
   return records;
 }

@@ -1,0 +1,12 @@
+/**
+ * @template Item
+ * @param {Item[]} items
+ * @returns {Item[][]} consecutive slices of at most `batchSize` items
+ */
+export function splitIntoBatches(items, batchSize) {
+  const batches = [];
+  for (let index = 0; index < items.length; index += batchSize) {
+    batches.push(items.slice(index, index + batchSize));
+  }
+  return batches;
+}
