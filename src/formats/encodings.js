@@ -1,22 +1,33 @@
 import { atob, btou } from 'js-base64';
 import { splitOnce } from './text';
+import { transformChunks } from './textChunks';
+
+const NONSTANDARD_CHARACTERS = [...'-_% \t\n\f\r'];
+const UNFINISHED_ESCAPE = /%.?$/;
+const UNFINISHED_UTF8 = /[\xc0-\xff][\x80-\xbf]*$/;
+
+function normalizeAlphabet(text) {
+  return text
+    .replace(/%(?:2b|2f|3d)/gi, decodeURIComponent)
+    .replace(/\s+/g, '')
+    .replaceAll('-', '+')
+    .replaceAll('_', '/');
+}
+
+function normalizePadding(text) {
+  const { head: digits, tail: padding } = splitOnce(text, '=');
+  // Digits after padding are a second value, which must not be joined on.
+  return /[^=]/.test(padding)
+    ? text
+    : digits.padEnd(Math.ceil(digits.length / 4) * 4, '=');
+}
 
 /**
  * Converts base64 in either alphabet, line-wrapped, or with missing, surplus or
  * percent-encoded padding, to the standard padded form.
  */
 export function normalizeBase64(text) {
-  const { head: digits, tail: padding } = splitOnce(
-    text.replace(/%(?:2b|2f|3d)/gi, decodeURIComponent).replace(/\s+/g, ''),
-    '=',
-  );
-  // Digits after padding are a second value, which must not be joined on.
-  return /[^=]/.test(padding)
-    ? text
-    : digits
-        .replaceAll('-', '+')
-        .replaceAll('_', '/')
-        .padEnd(Math.ceil(digits.length / 4) * 4, '=');
+  return normalizePadding(normalizeAlphabet(text));
 }
 
 function decodeStandardBase64(text) {
@@ -36,6 +47,33 @@ export function decodeBase64(text) {
     (isUrlSafe ? null : decodeStandardBase64(text)) ??
     decodeStandardBase64(normalizeBase64(text))
   );
+}
+
+function* decodeStandardChunks(text) {
+  try {
+    const bytes = yield* transformChunks(text, atob);
+    return yield* transformChunks(bytes, btou, UNFINISHED_UTF8);
+  } catch {
+    return null;
+  }
+}
+
+/** `decodeBase64` for a whole file, in steps. */
+export function* decodeLongBase64(rawText) {
+  const text = rawText.trim();
+  const isStandard = !NONSTANDARD_CHARACTERS.some(character =>
+    text.includes(character),
+  );
+  const decodedText = isStandard ? yield* decodeStandardChunks(text) : null;
+  if (decodedText !== null) {
+    return decodedText;
+  }
+  const digits = yield* transformChunks(
+    text,
+    normalizeAlphabet,
+    UNFINISHED_ESCAPE,
+  );
+  return yield* decodeStandardChunks(normalizePadding(digits));
 }
 
 function decodeEscapeRun(escapes) {

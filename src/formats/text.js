@@ -1,11 +1,29 @@
+import { transformChunks } from './textChunks';
+
+function convertLineEndings(text) {
+  return text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
+}
+
+function blankFences(text) {
+  return text.includes('```') ? text.replace(/^ *```\w* *$/gm, '') : text;
+}
+
 /**
  * Removes a byte-order mark, converts every line ending to LF, and blanks the
  * Markdown fences of text copied from a chat. Line numbers stay the same.
  */
 export function normalizeText(rawText) {
   const body = rawText.startsWith('\ufeff') ? rawText.slice(1) : rawText;
-  const text = body.includes('\r') ? body.replace(/\r\n?/g, '\n') : body;
-  return text.includes('```') ? text.replace(/^ *```\w* *$/gm, '') : text;
+  return blankFences(convertLineEndings(body));
+}
+
+/** `normalizeText` for a whole file, with its slowest part done in steps. */
+export function* normalizeLongText(rawText) {
+  return normalizeText(
+    rawText.includes('\r')
+      ? yield* transformChunks(rawText, convertLineEndings, /\r$/)
+      : rawText,
+  );
 }
 
 /**
@@ -22,7 +40,7 @@ export function splitOnce(text, separator) {
       };
 }
 
-const LINES_PER_STEP = 128;
+const CHARACTERS_PER_STEP = 4096;
 
 /**
  * Calls `visitLine` for each non-empty line of LF-separated `text`, and yields
@@ -31,6 +49,7 @@ const LINES_PER_STEP = 128;
  * @param {(lineText: string, line: number, offset: number) => void} visitLine
  */
 export function* visitLines(text, visitLine) {
+  let stepStart = 0;
   for (let offset = 0, line = 1; offset < text.length; line++) {
     const newlineIndex = text.indexOf('\n', offset);
     const end = newlineIndex < 0 ? text.length : newlineIndex;
@@ -38,7 +57,8 @@ export function* visitLines(text, visitLine) {
       visitLine(text.slice(offset, end), line, offset);
     }
     offset = end + 1;
-    if (line % LINES_PER_STEP === 0) {
+    if (offset - stepStart >= CHARACTERS_PER_STEP) {
+      stepStart = offset;
       yield end / text.length;
     }
   }

@@ -23,23 +23,33 @@ const MAX_COLLECTION_COUNT = 500_000;
 /** The library composes recursively, and can exhaust the stack fatally. */
 export const MAX_NESTING_DEPTH = 64;
 
+export const LEXEMES_PER_STEP = 1024;
+
+/** @returns {Generator<undefined, import('yaml').CST.Token[]>} */
 function* parseTokens(fragment) {
   const parser = new Parser();
+  const tokens = [];
+  let lexemeCount = 0;
   for (const lexeme of new Lexer().lex(fragment)) {
-    yield* parser.next(lexeme);
+    for (const token of parser.next(lexeme)) {
+      tokens.push(token);
+    }
     if (parser.stack.length > MAX_NESTING_DEPTH) {
       throw new Error('YAML nesting exceeds MAX_NESTING_DEPTH');
     }
+    if (++lexemeCount % LEXEMES_PER_STEP === 0) {
+      yield;
+    }
   }
-  yield* parser.end();
+  return [...tokens, ...parser.end()];
 }
 
 /**
  * Creates a parser for consecutive fragments of one YAML file. The library's
  * `toJS` resolves aliases only within a document, so nodes are converted here,
  * with the anchors of earlier fragments.
- * `parseFragment` returns undefined for invalid YAML. `defineAnchor` names a list
- * that was parsed in several fragments.
+ * The generator `parseFragment` returns undefined for invalid YAML.
+ * `defineAnchor` names a list that was parsed in several fragments.
  */
 export function createFragmentParser() {
   const anchors = new Map();
@@ -94,7 +104,7 @@ export function createFragmentParser() {
     return value;
   }
 
-  function parseFragment(fragment) {
+  function* parseFragment(fragment) {
     if (
       fragment.length > MAX_FRAGMENT_LENGTH ||
       collectionCount > MAX_COLLECTION_COUNT
@@ -102,9 +112,8 @@ export function createFragmentParser() {
       return undefined;
     }
     try {
-      const documents = [
-        ...new Composer(YAML_OPTIONS).compose(parseTokens(fragment)),
-      ];
+      const tokens = yield* parseTokens(fragment);
+      const documents = [...new Composer(YAML_OPTIONS).compose(tokens)];
       const isValid =
         documents.length === 1 && documents[0].errors.length === 0;
       return isValid ? convertNode(documents[0].contents) : undefined;

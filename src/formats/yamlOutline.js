@@ -1,7 +1,7 @@
 // Finds a YAML file's top-level sections and their list items without parsing.
 import { CST, Lexer } from 'yaml';
 import { visitLines } from './text';
-import { MAX_NESTING_DEPTH } from './yamlFragments';
+import { LEXEMES_PER_STEP, MAX_NESTING_DEPTH } from './yamlFragments';
 
 /**
  * @typedef {{line: number, start: number, end: number}} TextRange
@@ -116,7 +116,11 @@ export function* outlineFlowItems(text, section, onItemCount) {
   let item = null;
   let { line, valueStart: offset } = section;
   let depth = 0;
+  let lexemeCount = 0;
   for (const token of new Lexer().lex(text.slice(offset, section.end))) {
+    if (++lexemeCount % LEXEMES_PER_STEP === 0) {
+      yield;
+    }
     if (CONTROL_TOKENS.has(token)) {
       continue;
     }
@@ -129,7 +133,6 @@ export function* outlineFlowItems(text, section, onItemCount) {
     }
     if (depth === 1 && token === ',' && items.length < MAX_ITEM_COUNT) {
       item = null;
-      yield;
     } else if (depth > 0 && token.trim() !== '' && token[0] !== '#') {
       if (!item) {
         item = { line, start: offset, end };

@@ -62,7 +62,7 @@ export function* parseYamlSections(rawText, keys, { onItemCount } = {}) {
         );
       }
     } else {
-      parseWholeSection(context);
+      yield* parseWholeSection(context);
       yield outline.end / text.length;
     }
   }
@@ -94,8 +94,8 @@ function appendItem(section, value, line) {
   section.itemLines.push(line);
 }
 
-function parseWholeSection({ text, outline, section, parseFragment }) {
-  const mapping = parseFragment(text.slice(outline.start, outline.end));
+function* parseWholeSection({ text, outline, section, parseFragment }) {
+  const mapping = yield* parseFragment(text.slice(outline.start, outline.end));
   if (!isMapping(mapping)) {
     section.errorLines.push(outline.line);
     return;
@@ -114,13 +114,13 @@ function* parseItems(context) {
   let batch = [];
   for (const item of items) {
     if (batch.length > 0 && item.end - batch[0].start > BATCH_LENGTH) {
-      parseBatch(context, batch);
+      yield* parseBatch(context, batch);
       batch = [];
       yield item.start / context.text.length;
     }
     batch.push(item);
   }
-  parseBatch(context, batch);
+  yield* parseBatch(context, batch);
 }
 
 /**
@@ -141,19 +141,22 @@ function readLiteralItems(text, items) {
   return values;
 }
 
-function parseBatch(context, items) {
+function* parseBatch(context, items) {
   const { text, outline, section, parseFragment } = context;
   const source = text.slice(items[0].start, items[items.length - 1].end);
   const values =
     outline.style === 'flow'
-      ? parseFragment(`[${source}]`)
-      : (readLiteralItems(text, items) ?? parseFragment(source));
+      ? yield* parseFragment(`[${source}]`)
+      : (readLiteralItems(text, items) ?? (yield* parseFragment(source)));
   if (Array.isArray(values) && values.length === items.length) {
     values.forEach((value, index) =>
       appendItem(section, value, items[index].line),
     );
   } else if (items.length > 1) {
-    items.forEach(item => parseBatch(context, [item]));
+    for (const item of items) {
+      yield* parseBatch(context, [item]);
+      yield;
+    }
   } else {
     section.errorLines.push(items[0].line);
   }

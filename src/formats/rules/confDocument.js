@@ -1,5 +1,6 @@
 import { visitConfLines } from '../confSections';
 import { splitOnce } from '../text';
+import { hasMatchingLine } from '../textChunks';
 import { splitFields, unquote } from './fields';
 import { isRuleKind } from './ruleKinds';
 import { assertRuleCount } from './ruleLimit';
@@ -7,6 +8,7 @@ import { assertRuleCount } from './ruleLimit';
 const RULE_SECTIONS = ['rule', 'rules', 'filter_local'];
 const MAX_GROUP_LENGTH = 1_000_000;
 const INLINE_LIST_PREFIX = 'ruleset ';
+const SECTION_START = /^[ \t]*\[[^\]=\n]{1,200}\]/m;
 const GROUP_OPTION = /^([a-z][a-z-]*) *=(.*)$/i;
 
 /**
@@ -15,7 +17,7 @@ const GROUP_OPTION = /^([a-z][a-z-]*) *=(.*)$/i;
  * @returns {Generator<number, import('./ruleDocument').RuleDocument>}
  */
 export function* readConfDocument(text, problems) {
-  const hasSections = /^[ \t]*\[[^\]=\n]{1,200}\]/m.test(text);
+  const hasSections = yield* hasMatchingLine(text, SECTION_START);
   const document = {
     ruleLines: [],
     hasRuleSection: hasSections,

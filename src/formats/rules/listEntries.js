@@ -1,7 +1,7 @@
 import { normalizeCidr } from './addresses';
 import { parseCidr, parseDomain, parseDomainSuffix } from './conditionValues';
 import { ListRegistry } from './ListRegistry';
-import { LINES_PER_STEP } from './progress';
+import { isStepEnd } from './progress';
 import { parseRuleLine } from './ruleLine';
 
 /**
@@ -19,7 +19,7 @@ export function* parseListEntries(entries, behavior, problems) {
     } else {
       conditions.push(condition);
     }
-    if (index % LINES_PER_STEP === 0) {
+    if (isStepEnd(index, entries[index].text)) {
       yield index / entries.length;
     }
   }

@@ -2,7 +2,7 @@ import { filterUsableGroups, parseGroups } from './configGroups';
 import { ListRegistry } from './ListRegistry';
 import { PolicyResolver, SELECTED_TARGET_POLICY } from './policies';
 import { isErrorReason, ProblemList } from './problems';
-import { LINES_PER_STEP, scaleProgress } from './progress';
+import { isStepEnd, scaleProgress } from './progress';
 import { parseProviders } from './providers';
 import { readRuleDocument } from './ruleDocument';
 import { parseRuleLine } from './ruleLine';
@@ -92,7 +92,7 @@ function* parseRules({ ruleLines, hasRuleSection }, context) {
         policy: resolveLinePolicy(parsedLine, line, context),
       };
     }
-    if (index % LINES_PER_STEP === 0) {
+    if (isStepEnd(index, text)) {
       yield index / ruleLines.length;
     }
   }

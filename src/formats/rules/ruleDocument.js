@@ -1,5 +1,6 @@
 import { assertInputSize } from '../inputLimit';
-import { normalizeText } from '../text';
+import { normalizeLongText } from '../text';
+import { hasMatchingLine } from '../textChunks';
 import { readClashDocument } from './clashDocument';
 import { readConfDocument } from './confDocument';
 
@@ -27,9 +28,7 @@ import { readConfDocument } from './confDocument';
  * @prop {?NumberedText[]} payload - an inline list's entries
  */
 
-/** Text copied from a chat or a README keeps them. */
-const MARKDOWN_FENCES = /^```\w*$/gm;
-const HTML_START = /^\s*<[!?a-z]/i;
+const HTML_START = /^\s{0,4096}<[!?a-z]/i;
 const CLASH_KEY =
   /^ *["']?(rules?|payload|proxy-groups|rule-providers|proxies)["']? *:(\s|$)/im;
 
@@ -41,12 +40,12 @@ const CLASH_KEY =
  */
 export function* readRuleDocument(rawText, problems, options = {}) {
   assertInputSize(rawText);
-  const text = normalizeText(rawText).replace(MARKDOWN_FENCES, '');
+  const text = yield* normalizeLongText(rawText);
   if (HTML_START.test(text)) {
     problems.add(1, { reason: 'html' });
     return yield* readConfDocument('', problems);
   }
-  return CLASH_KEY.test(text)
+  return (yield* hasMatchingLine(text, CLASH_KEY))
     ? yield* readClashDocument(text, problems, options)
     : yield* readConfDocument(text, problems);
 }

@@ -1,4 +1,4 @@
-const COMMENT_LINE = /\s*(?:#|\/\/)(.*)/y;
+const COMMENT_LINE = /\s{0,4096}(?:#|\/\/)(.*)/y;
 const HEADER = /^ *([a-z][a-z\d-]*) *:(?!\/\/)(.*)/i;
 const MANAGED_INTERVAL = /^!MANAGED-CONFIG\s.*\binterval *= *(\d+)/i;
 const MAX_HEADER_LINE_COUNT = 1000;

@@ -81,7 +81,7 @@ function parseProxyLine(lineText) {
 
 /** Reads `[Proxy]`, or the lines before any header in a file without one. */
 export function* readConfList(text, collector) {
-  const proxySection = hasProxySection(text) ? 'proxy' : '';
+  const proxySection = (yield* hasProxySection(text)) ? 'proxy' : '';
   yield* visitConfLines(text, (lineText, line, section) => {
     const result = section === proxySection ? parseProxyLine(lineText) : null;
     if (result) {

@@ -1,3 +1,5 @@
+import { hasMatchingLine } from '../textChunks';
+
 const SAMPLE_LENGTH = 4096;
 
 const HTML = /^<(?:!|\?xml|[a-z][a-z\d]*[\s/>])|<(?:!doctype html|html[\s>])/i;
@@ -15,17 +17,17 @@ const PROXY_LINE =
 const OTHER_SECTION = /^\[(?:general|rule|proxy group)\]/im;
 const LINK_AT_START = /^(?!https?:)[a-z][a-z\d-]*:\/\//i;
 
-export function hasProxySection(text) {
-  return PROXY_SECTION.test(text);
+export function* hasProxySection(text) {
+  return text.includes('[') && (yield* hasMatchingLine(text, PROXY_SECTION));
 }
 
 /**
  * @param {string} text - with LF line endings
- * @returns {{format: import('../../types/formats').ParsedServerList['format'], reason?: string}}
+ * @returns {Generator<undefined, {format: import('../../types/formats').ParsedServerList['format'], reason?: string}>}
  *   `reason` says why the text can hold no server. An 'unknown' text without
  *   one may be base64
  */
-export function detectFormat(text) {
+export function* detectFormat(text) {
   const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
   if (sample === '') {
     return { format: 'empty', reason: 'empty' };
@@ -44,11 +46,11 @@ export function detectFormat(text) {
     return { format: 'html', reason: 'html' };
   }
   // `includes` is far quicker than a regex over a megabyte of base64.
-  if (text.includes(':') && PROXIES_KEY.test(text)) {
+  if (text.includes(':') && (yield* hasMatchingLine(text, PROXIES_KEY))) {
     return { format: 'yaml' };
   }
   if (
-    (text.includes('[') && hasProxySection(text)) ||
+    (yield* hasProxySection(text)) ||
     PROXY_LINE.test(sample) ||
     OTHER_SECTION.test(sample)
   ) {

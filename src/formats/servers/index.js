@@ -1,6 +1,6 @@
-import { decodeBase64 } from '../encodings';
+import { decodeLongBase64 } from '../encodings';
 import { assertInputSize } from '../inputLimit';
-import { normalizeText } from '../text';
+import { normalizeLongText } from '../text';
 import { readClashList } from './clashList';
 import { createCollector } from './collector';
 import { readCommentHeaders } from './commentHeaders';
@@ -23,18 +23,18 @@ const READERS = {
 const MAX_BASE64_DEPTH = 2;
 
 /** Detects the format of `rawText`, looking through layers of base64. */
-function decodeInput(rawText, depth = 0) {
-  const text = normalizeText(rawText);
+function* decodeInput(rawText, depth = 0) {
+  const text = yield* normalizeLongText(rawText);
   const { headers, body } = readCommentHeaders(text);
-  const input = { text, headers, ...detectFormat(body) };
+  const input = { text, headers, ...(yield* detectFormat(body)) };
   const mayBeBase64 =
     input.format === 'unknown' && !input.reason && depth < MAX_BASE64_DEPTH;
-  const decodedText = mayBeBase64 ? decodeBase64(body) : null;
+  const decodedText = mayBeBase64 ? yield* decodeLongBase64(body) : null;
   if (!decodedText) {
     return input;
   }
   // Ordinary words are valid base64 too, so only a known format counts.
-  const decoded = decodeInput(decodedText, depth + 1);
+  const decoded = yield* decodeInput(decodedText, depth + 1);
   return decoded.format === 'unknown' || decoded.format === 'empty'
     ? input
     : { ...decoded, headers: { ...headers, ...decoded.headers } };
@@ -49,7 +49,7 @@ function decodeInput(rawText, depth = 0) {
  */
 export function* parseServerList(rawText) {
   assertInputSize(rawText);
-  const { text, headers, format, reason } = decodeInput(rawText);
+  const { text, headers, format, reason } = yield* decodeInput(rawText);
   const collector = createCollector();
   if (!reason) {
     yield* READERS[format](text, collector);
