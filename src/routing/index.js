@@ -1,3 +1,4 @@
 export { compileTunnelConfig } from './tunnelConfig';
+export { precompileServers } from './targets';
 export { resolveConfigGroups } from './configGroups';
 export { findRoutingProblems } from './problems';

@@ -12,6 +12,14 @@ export const compileServers = weakMapMemoize(servers =>
   servers.map(server => compileServer(server)),
 );
 
+/** Fills the cache of `compileServers`, one server in each step. */
+export function* precompileServers(servers) {
+  for (const server of servers) {
+    compileServer(server);
+    yield;
+  }
+}
+
 const collectServerIds = weakMapMemoize(
   servers => new Set(servers.map(server => server.id)),
 );

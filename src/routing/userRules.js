@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import { createProxyOutcome } from './outcomes';
 import { isUsableTarget } from './targets';
 
@@ -10,15 +11,19 @@ export function isRuleTargetMissing(configuration, { action, targetId }) {
   );
 }
 
-/** @returns {import('../types/routing').TunnelRule[]} */
-export function compileUserRules(configuration) {
-  return [...configuration.rules]
+const compileRulesMemoized = weakMapMemoize((rules, servers, groups) =>
+  [...rules]
     .sort((first, second) => first.order - second.order)
     .map(rule => ({
       id: rule.id,
-      ...resolveOutcome(configuration, rule),
+      ...resolveOutcome({ servers, groups }, rule),
       conditions: [{ type: rule.matchType, values: [rule.value] }],
-    }));
+    })),
+);
+
+/** @returns {import('../types/routing').TunnelRule[]} */
+export function compileUserRules({ rules, servers, groups }) {
+  return compileRulesMemoized(rules, servers, groups);
 }
 
 function resolveOutcome(configuration, { action, targetId }) {

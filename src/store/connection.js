@@ -25,7 +25,7 @@ export function connectTunnel() {
 export function disconnectTunnel() {
   // Queued, so that it cannot overtake a start whose config is being compiled.
   return (dispatch, getState, { device, tunnelSync }) =>
-    tunnelSync.enqueueTask(() => device.tunnel.stop());
+    tunnelSync.enqueueCommand(() => device.tunnel.stop());
 }
 
 /**

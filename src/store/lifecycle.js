@@ -3,7 +3,7 @@ import { toErrorData } from '../utils/AppError';
 import { loadConfiguration } from './configuration';
 import { loadLatencies } from './latencies';
 import { refreshDueRuleConfig } from './ruleConfig';
-import { selectSettings } from './selectors';
+import { selectConfiguration, selectSettings } from './selectors';
 import { pruneSessions } from './sessions';
 import { updateSettings } from './settings';
 import { refreshDueSubscriptions } from './subscriptions';
@@ -28,7 +28,7 @@ export const selectIsLoaded = state => state.lifecycle.isLoaded;
 
 /** Fills the store from the database, unless that has been done. */
 export function loadApp() {
-  return async (dispatch, getState, { device }) => {
+  return async (dispatch, getState, { device, tunnelSync }) => {
     if (selectIsLoaded(getState())) {
       return;
     }
@@ -38,6 +38,7 @@ export function loadApp() {
       if (!selectSettings(getState()).controlKey) {
         await dispatch(updateSettings({ controlKey: device.createId() }));
       }
+      tunnelSync.launchConfiguration = selectConfiguration(getState());
       dispatch(appLoaded());
     } catch (error) {
       dispatch(loadFailed(toErrorData(error)));

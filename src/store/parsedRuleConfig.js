@@ -11,6 +11,7 @@ import { selectGroups, selectServers } from './selectors';
 // Parse results hold up to 200,000 rules, so they are cached here, by their
 // text, and stay out of the store.
 let configCache = { text: null, promise: null };
+let lastCheck = null;
 const listCacheById = new Map();
 
 /** The app edits one config, which the user can switch off. */
@@ -22,16 +23,34 @@ export function selectRuleConfig(state) {
 export const selectRuleLists = state => state.configuration.ruleLists;
 
 /**
- * Parses `text` against the names of the stored servers and groups.
+ * Parses `text` against the names of the stored servers and groups. A repeat of
+ * the last check, as when the editor opens or saves, shares its result.
  * @param {{onProgress?: (progress: number) => void}} [options]
  * @returns a thunk that resolves to a ParsedRuleConfig, without list contents
  */
-export function checkRuleText(text, options) {
+export function checkRuleText(text, { onProgress } = {}) {
   return (dispatch, getState) => {
-    const targets = [...selectGroups(getState()), ...selectServers(getState())];
-    const targetNames = targets.map(target => target.name);
-    return runInSlices(parseRuleConfig(text, { targetNames }), options);
+    const input = {
+      text,
+      groups: selectGroups(getState()),
+      servers: selectServers(getState()),
+    };
+    if (!shallowEqual(input, lastCheck?.input)) {
+      lastCheck = startCheck(input);
+    }
+    lastCheck.onProgress = onProgress ?? lastCheck.onProgress;
+    return lastCheck.promise;
   };
+}
+
+function startCheck(input) {
+  const { text, groups, servers } = input;
+  const targetNames = [...groups, ...servers].map(target => target.name);
+  const check = { input, onProgress: null };
+  check.promise = runInSlices(parseRuleConfig(text, { targetNames }), {
+    onProgress: progress => check.onProgress?.(progress),
+  });
+  return check;
 }
 
 /** Spares `loadParsedText` a second parse of a text that is being saved. */

@@ -2,7 +2,7 @@ import { getServerIdentity } from '../formats/protocols';
 import { parseServerList } from '../formats/servers';
 import { AppError } from '../utils/AppError';
 import { MAX_INPUT_BYTES, MAX_INPUT_MEGABYTES } from '../utils/limits';
-import { runInSlices } from '../utils/timeSlicing';
+import { runInSlices, yieldToEventLoop } from '../utils/timeSlicing';
 import { selectConfiguration } from './selectors';
 import { addManualServers } from './servers';
 import { addSubscriptions } from './subscriptions';
@@ -72,6 +72,8 @@ export function previewImport(text, { onProgress } = {}) {
 export function saveImport({ servers, subscriptions }) {
   return async dispatch => {
     if (servers.length > 0) {
+      // The progress bar appears before the other screens render the servers.
+      await yieldToEventLoop();
       await dispatch(addManualServers(servers));
     }
     return (

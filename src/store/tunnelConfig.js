@@ -1,13 +1,21 @@
 import isEqual from 'fast-deep-equal';
-import { compileTunnelConfig } from '../routing';
+import { compileTunnelConfig, precompileServers } from '../routing';
 import { AppError } from '../utils/AppError';
 import { createTaskQueue } from '../utils/createTaskQueue';
-import { loadParsedRuleConfig } from './parsedRuleConfig';
+import { runInSlices } from '../utils/timeSlicing';
+import { loadParsedRuleConfig, selectRuleConfig } from './parsedRuleConfig';
 import { selectConfiguration } from './selectors';
 
 /** Per-store state that orders the configs sent to the tunnel. */
 export function createTunnelSync() {
-  return { enqueueTask: createTaskQueue(), appliedConfig: null };
+  return {
+    enqueueTask: createTaskQueue(),
+    /** Orders starts and stops, so that a stop waits for no other config. */
+    enqueueCommand: createTaskQueue(),
+    appliedConfig: null,
+    /** The configuration as loaded at launch, until the first sync ends. */
+    launchConfiguration: null,
+  };
 }
 
 function buildTunnelConfig() {
@@ -19,6 +27,7 @@ function buildTunnelConfig() {
     };
     const configuration = selectConfiguration(getState());
     const parsedRuleConfig = await dispatch(loadParsedRuleConfig());
+    await runInSlices(precompileServers(configuration.servers));
     return compileTunnelConfig({
       configuration,
       parsedRuleConfig,
@@ -51,16 +60,35 @@ export function syncTunnelConfig() {
       } catch {
         tunnelSync.appliedConfig = null;
         throw new AppError('errors.applyFailed');
+      } finally {
+        tunnelSync.launchConfiguration = null;
       }
     });
 }
 
-export function startTunnel() {
+function compileAndStartTunnel() {
   return (dispatch, getState, { device, tunnelSync }) =>
     tunnelSync.enqueueTask(async () => {
       const config = await dispatch(buildTunnelConfig());
       tunnelSync.appliedConfig = null;
       await device.tunnel.start(config);
       tunnelSync.appliedConfig = config;
+    });
+}
+
+/**
+ * After a launch, a large rule config takes seconds to parse. Meanwhile, unless
+ * the configuration has changed, the tunnel starts from its saved config, as it
+ * does for the tile.
+ */
+export function startTunnel() {
+  return (dispatch, getState, { device, tunnelSync }) =>
+    tunnelSync.enqueueCommand(() => {
+      const canUseSavedConfig =
+        selectRuleConfig(getState())?.active &&
+        selectConfiguration(getState()) === tunnelSync.launchConfiguration;
+      return canUseSavedConfig
+        ? device.tunnel.runCommand('start')
+        : dispatch(compileAndStartTunnel());
     });
 }

@@ -1,6 +1,8 @@
 import { waitUntil } from '../../../dev/harness/waitUntil';
 import { connectTunnel, disconnectTunnel } from '../../../src/store/connection';
+import { saveRuleText } from '../../../src/store/ruleConfig';
 import { switchTarget, updateSettings } from '../../../src/store/settings';
+import { refreshTunnelState } from '../../../src/store/tunnel';
 import { startTunnel, syncTunnelConfig } from '../../../src/store/tunnelConfig';
 import { createTestStore } from '../../support/createTestStore';
 import { addGroup, addServers } from '../../support/serverFixtures';
@@ -76,6 +78,63 @@ test('a stop does not overtake a pending start', async () => {
   ]);
 
   expect(store.getState().tunnel.status.status).toBe('disconnected');
+});
+
+/** Relaunches an app with a rule config. Its first sync waits for `resumeSync`. */
+async function relaunchWithPendingSync() {
+  const { store: firstStore, device, unsubscribe } = await createTestStore();
+  await addServers(firstStore, ['A']);
+  await firstStore.dispatch(saveRuleText('DOMAIN,example.org,DIRECT'));
+  await firstStore.dispatch(syncTunnelConfig());
+  unsubscribe();
+  let resumeSync;
+  const simCountry = new Promise(resolve => {
+    resumeSync = () => resolve(null);
+  });
+  const { store } = await createTestStore({
+    ...device,
+    system: { getSimCountry: () => simCountry },
+  });
+  return { store, tunnel: device.tunnel, resumeSync };
+}
+
+test('a start after a launch does not wait for the first sync', async () => {
+  const { store } = await relaunchWithPendingSync();
+
+  await store.dispatch(startTunnel());
+
+  expect(store.getState().tunnel.status.status).toBe('connected');
+});
+
+test('a start after a launch and a change uses the changed config', async () => {
+  const { store, tunnel, resumeSync } = await relaunchWithPendingSync();
+  jest.spyOn(tunnel, 'start');
+  await store.dispatch(updateSettings({ mode: 'global' }));
+
+  const startPromise = store.dispatch(startTunnel());
+  resumeSync();
+  await startPromise;
+
+  expect(tunnel.start.mock.calls).toMatchObject([[{ mode: 'global' }]]);
+});
+
+test('a stop after a launch does not wait for the first sync', async () => {
+  const { store, tunnel } = await relaunchWithPendingSync();
+  await tunnel.runCommand('start');
+
+  await store.dispatch(disconnectTunnel());
+
+  expect(store.getState().tunnel.status.status).toBe('disconnected');
+});
+
+test('a state reply does not overwrite a newer event', async () => {
+  const { store, tunnel } = await createSyncedStore();
+
+  const refreshPromise = store.dispatch(refreshTunnelState());
+  tunnel.setNetwork({ online: false });
+  await refreshPromise;
+
+  expect(store.getState().tunnel.status.online).toBe(false);
 });
 
 test('a denied VPN permission does not start the tunnel', async () => {
