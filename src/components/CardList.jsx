@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { FAB_CLEARANCE, SPACING } from '../utils/theme';
 
 // Anchoring would scroll a row that is inserted at the top out of view.
@@ -9,11 +10,19 @@ function CardSeparator() {
   return <View style={styles.separator} />;
 }
 
-/** A FlashList with the app's card spacing. Other props go to the list. */
+/**
+ * A FlashList with the app's card spacing, whose last row scrolls clear of the
+ * keyboard and the FAB. Other props go to the list.
+ */
 export default function CardList({ hasFab = false, ...listProps }) {
+  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+  const paddingBottom = Math.max(
+    keyboardHeight + SPACING.medium,
+    hasFab ? FAB_CLEARANCE : 0,
+  );
   return (
     <FlashList
-      contentContainerStyle={hasFab ? styles.contentWithFab : styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
       ItemSeparatorComponent={CardSeparator}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -25,6 +34,5 @@ export default function CardList({ hasFab = false, ...listProps }) {
 
 const styles = StyleSheet.create({
   content: { padding: SPACING.medium },
-  contentWithFab: { padding: SPACING.medium, paddingBottom: FAB_CLEARANCE },
   separator: { height: SPACING.medium },
 });

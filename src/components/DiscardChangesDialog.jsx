@@ -3,23 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ConfirmDialog from './ConfirmDialog';
 
-/**
- * Asks before an editor with changes is left, by any means.
- * @param {Object} props
- * @param {{current: boolean}} [props.isSavedRef] - set it before leaving after a save
- */
-export default function DiscardChangesDialog({ hasChanges, isSavedRef }) {
+/** Asks before an editor with changes is left, by any means. */
+export default function DiscardChangesDialog({ hasChanges }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(hasChanges, ({ data }) => {
-    if (isSavedRef?.current) {
-      navigation.dispatch(data.action);
-    } else {
-      setBlockedAction(data.action);
-    }
-  });
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
   function discardChanges() {
     setBlockedAction(null);

@@ -1,24 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import ActionButton from './ActionButton';
-import EmptyState from './EmptyState';
+import EmptyScreen from './EmptyScreen';
 
 /** Fills the screen when the app cannot show anything else. */
 export default function ErrorView({ title, message, onRetry }) {
   const { t } = useTranslation();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <EmptyState icon="alert-circle-outline" message={message} title={title}>
-        <ActionButton
-          label={t('common.tryAgain')}
-          mode="contained"
-          onPress={onRetry}
-        />
-      </EmptyState>
-    </ScrollView>
+    <EmptyScreen icon="alert-circle-outline" message={message} title={title}>
+      <ActionButton
+        label={t('common.tryAgain')}
+        mode="contained"
+        onPress={onRetry}
+      />
+    </EmptyScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

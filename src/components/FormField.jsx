@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HelperText, TextInput } from 'react-native-paper';
 import { MIN_TOUCH_SIZE } from '../utils/theme';
+import FieldError from './FieldError';
 
 /**
- * A react-hook-form text field with its error or `hint` under it. The error's
- * message is a translation key. Other props go to Paper's TextInput.
+ * A react-hook-form text field with its error or `hint` under it. Other props
+ * go to Paper's TextInput.
+ * @param {Object} props
+ * @param {{icon: string, label: string, onPress: Function}} [props.action] - a button at the field's end
  */
 export default function FormField({
   control,
@@ -16,19 +19,26 @@ export default function FormField({
   label,
   hint,
   isSecret = false,
+  action,
   ...inputProps
 }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name, rules });
   const [isRevealed, setIsRevealed] = useState(false);
 
-  const revealButton = (
+  const revealAction = {
+    icon: isRevealed ? 'eye-off-outline' : 'eye-outline',
+    label: t(isRevealed ? 'common.hide' : 'common.show'),
+    onPress: () => setIsRevealed(!isRevealed),
+  };
+  const shownAction = isSecret ? revealAction : action;
+  const button = shownAction && (
     <TextInput.Icon
-      accessibilityLabel={t(isRevealed ? 'common.hide' : 'common.show')}
+      accessibilityLabel={shownAction.label}
       forceTextInputFocus={false}
-      icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-      onPress={() => setIsRevealed(!isRevealed)}
-      style={styles.revealButton}
+      icon={shownAction.icon}
+      onPress={shownAction.onPress}
+      style={styles.button}
     />
   );
 
@@ -45,24 +55,21 @@ export default function FormField({
         mode="outlined"
         onBlur={field.onBlur}
         onChangeText={field.onChange}
-        right={isSecret && revealButton}
+        right={button}
         secureTextEntry={isSecret && !isRevealed}
         value={field.value ?? ''}
         {...inputProps}
       />
-      {fieldState.error ? (
-        <HelperText role="alert" type="error">
-          {t(fieldState.error.message)}
-        </HelperText>
-      ) : (
-        Boolean(hint) && <HelperText type="info">{hint}</HelperText>
+      <FieldError error={fieldState.error} />
+      {Boolean(hint) && !fieldState.error && (
+        <HelperText type="info">{hint}</HelperText>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  revealButton: {
+  button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     borderRadius: MIN_TOUCH_SIZE / 2,

@@ -6,13 +6,10 @@ import { useDispatch, useSelector } from 'react-redux';
 import useRunThunk from '../hooks/useRunThunk';
 import { saveChange } from '../store/configuration';
 import { dismissMessage } from '../store/messages';
-import { MIN_TOUCH_SIZE, TAB_BAR_HEIGHT } from '../utils/theme';
+import { MIN_TOUCH_SIZE } from '../utils/theme';
 
-/** The height of a FAB or a bottom button, with its margin. */
-const MAIN_ACTION_HEIGHT = 72;
-
-/** The app's one snackbar. */
-export default function MessageBar({ isAboveTabs }) {
+/** The app's snackbar. It stays above the keyboard. */
+export default function MessageBar({ bottomOffset = 0 }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const runThunk = useRunThunk();
@@ -22,7 +19,6 @@ export default function MessageBar({ isAboveTabs }) {
     return null;
   }
 
-  const bottomOffset = MAIN_ACTION_HEIGHT + (isAboveTabs ? TAB_BAR_HEIGHT : 0);
   const undoAction = message.undoChange && {
     label: t('common.undo'),
     contentStyle: styles.action,
@@ -35,6 +31,7 @@ export default function MessageBar({ isAboveTabs }) {
       duration={undoAction ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
       onDismiss={() => dispatch(dismissMessage())}
       pointerEvents={undoAction ? 'auto' : 'none'}
+      testID="message-bar"
       visible
       wrapperStyle={{ bottom: Math.max(bottomOffset, keyboardHeight) }}>
       {t(message.code, message.values)}

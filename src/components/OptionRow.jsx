@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { Icon, useTheme } from 'react-native-paper';
+import DropdownRow from './DropdownRow';
 import OptionSheet from './OptionSheet';
-import Row from './Row';
 
 /** A Row that shows the chosen one of `options`, and opens a sheet to change it. */
 export default function OptionRow({
@@ -12,21 +11,14 @@ export default function OptionRow({
   onChange,
   ...rowProps
 }) {
-  const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Row
+      <DropdownRow
         onPress={() => setIsOpen(true)}
         subtitle={options.find(option => option.value === value)?.label}
         title={title}
-        trailing={
-          <Icon
-            color={colors.onSurfaceVariant}
-            size={22}
-            source="chevron-down"
-          />
-        }
+
         {...rowProps}
       />
       <OptionSheet

@@ -28,6 +28,8 @@ export default function SearchField({
         autoCorrect={false}
         cursorColor={colors.primary}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.5}
+        numberOfLines={1}
         onChangeText={onChangeText}
         placeholder={label}
         placeholderTextColor={colors.onSurfaceVariant}

@@ -1,4 +1,5 @@
 import { Modal } from 'react-native';
+import ModalMessageBar from './ModalMessageBar';
 import SheetBody from './SheetBody';
 
 /**
@@ -17,6 +18,7 @@ export default function Sheet({ visible, ...bodyProps }) {
       statusBarTranslucent
       transparent>
       <SheetBody {...bodyProps} />
+      <ModalMessageBar />
     </Modal>
   );
 }

@@ -1,7 +1,13 @@
 import BottomSheet from '@devvie/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Text, useTheme } from 'react-native-paper';
 import {
@@ -25,16 +31,22 @@ export default function SheetBody({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const frame = useSafeAreaFrame();
+  const [modalHeight, setModalHeight] = useState(frame.height);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
   const sheetRef = useRef(null);
   const [contentHeight, setContentHeight] = useState(0);
 
   const paddingBottom = Math.max(insets.bottom, keyboardHeight);
-  const maxHeight = frame.height - insets.top - MIN_TOUCH_SIZE - HANDLE_HEIGHT;
+  const maxHeight = modalHeight - insets.top - MIN_TOUCH_SIZE - HANDLE_HEIGHT;
   const height = isFullHeight
     ? maxHeight
     : Math.min(maxHeight, Math.ceil(contentHeight) + paddingBottom);
+
+  // A field behind the sheet would keep the keyboard open over it.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   // The library sizes its container only in open().
   useEffect(() => sheetRef.current.open(), [height]);
@@ -57,6 +69,7 @@ export default function SheetBody({
       {/* The library's backdrop needs StyleSheet.absoluteFillObject, which React Native 0.86 lacks. */}
       <Pressable
         aria-label={t('common.close')}
+        onLayout={event => setModalHeight(event.nativeEvent.layout.height)}
         onPress={onDismiss}
         role="button"
         style={[styles.fill, { backgroundColor: colors.backdrop }]}

@@ -1,13 +1,14 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { PROTOCOLS } from '../formats/protocols';
+import useScrollReset from '../hooks/useScrollReset';
 import { selectGroups, selectServers } from '../store/selectors';
 import CardList from './CardList';
 import ChoiceRow from './ChoiceRow';
 import Panel from './Panel';
 import SearchField from './SearchField';
 import TargetAvatar from './TargetAvatar';
+import { describeTarget, getTargetTitle } from './targetLabels';
 
 const SELECTED_TARGET = { id: null };
 
@@ -17,6 +18,7 @@ export default function TargetList({ value, onSelect }) {
   const servers = useSelector(selectServers);
   const groups = useSelector(selectGroups);
   const [searchText, setSearchText] = useState('');
+  const listRef = useScrollReset(searchText);
   const query = useDeferredValue(searchText.trim().toLowerCase());
   const targets = useMemo(
     () => [
@@ -28,7 +30,7 @@ export default function TargetList({ value, onSelect }) {
     [groups, query, servers],
   );
 
-  function describeTarget(target) {
+  function getRowProps(target) {
     if (target === SELECTED_TARGET) {
       return {
         icon: 'swap-horizontal',
@@ -38,10 +40,8 @@ export default function TargetList({ value, onSelect }) {
     }
     return {
       leading: <TargetAvatar target={target} />,
-      title: target.name,
-      subtitle: target.memberIds
-        ? t(`common.groupTypes.${target.type}`)
-        : PROTOCOLS[target.protocol].label,
+      title: getTargetTitle(target),
+      subtitle: describeTarget(t, target),
     };
   }
 
@@ -53,6 +53,7 @@ export default function TargetList({ value, onSelect }) {
         value={searchText}
       />
       <CardList
+        ref={listRef}
         data={targets}
         keyExtractor={target => String(target.id)}
         renderItem={({ item: target }) => (
@@ -61,7 +62,7 @@ export default function TargetList({ value, onSelect }) {
               isChecked={target.id === value}
               onPress={() => onSelect(target.id)}
               titleLines={2}
-              {...describeTarget(target)}
+              {...getRowProps(target)}
             />
           </Panel>
         )}

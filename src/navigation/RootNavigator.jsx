@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { useTheme } from 'react-native-paper';
@@ -19,9 +23,24 @@ import ServerEditorScreen from '../screens/ServerEditorScreen';
 import ServicesScreen from '../screens/ServicesScreen';
 import SubscriptionEditorScreen from '../screens/SubscriptionEditorScreen';
 import TailscaleScreen from '../screens/TailscaleScreen';
+import { TAB_BAR_HEIGHT } from '../utils/theme';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
+
+const ROUTES_WITH_FAB = ['Rules', 'GroupEditor'];
+/** The height of a FAB with its margin. */
+const FAB_HEIGHT = 72;
+
+/** @returns {number} the height that the snackbar leaves to the tab bar and the FAB */
+function getMessageOffset(stackState) {
+  const route = stackState.routes[stackState.index];
+  const routeName = getFocusedRouteNameFromRoute(route) ?? route.name;
+  return (
+    (route.name === 'Tabs' ? TAB_BAR_HEIGHT : 0) +
+    (ROUTES_WITH_FAB.includes(routeName) ? FAB_HEIGHT : 0)
+  );
+}
 
 function toNavigationTheme({ dark, colors }) {
   return {
@@ -42,14 +61,14 @@ export default function RootNavigator() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   const [isReady, setIsReady] = useState(false);
-  const [areTabsVisible, setAreTabsVisible] = useState(true);
+  const [messageOffset, setMessageOffset] = useState(TAB_BAR_HEIGHT);
   useForegroundSync();
   useLanguageSync();
 
   return (
     <NavigationContainer
       onReady={() => setIsReady(true)}
-      onStateChange={state => setAreTabsVisible(state.index === 0)}
+      onStateChange={state => setMessageOffset(getMessageOffset(state))}
       theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen component={TabNavigator} name="Tabs" />
@@ -74,7 +93,7 @@ export default function RootNavigator() {
         <Stack.Screen component={TailscaleScreen} name="Tailscale" />
       </Stack.Navigator>
       {isReady && <LinkHandler />}
-      <MessageBar isAboveTabs={areTabsVisible} />
+      <MessageBar bottomOffset={messageOffset} />
     </NavigationContainer>
   );
 }

@@ -15,6 +15,7 @@ const CREDITS = [
   ['sing-box', 'GPL-3.0', 'https://github.com/SagerNet/sing-box'],
   ['Xray-core', 'MPL-2.0', 'https://github.com/XTLS/Xray-core'],
   ['Tailscale', 'BSD-3-Clause', 'https://github.com/tailscale/tailscale'],
+  ['RE2JS', 'MIT', 'https://github.com/le0pard/re2js'],
   ['IP Geolocation by DB-IP', 'CC BY 4.0', 'https://db-ip.com'],
   [
     'AdGuard filters',

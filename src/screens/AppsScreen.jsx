@@ -5,12 +5,14 @@ import ActionButton from '../components/ActionButton';
 import CardList from '../components/CardList';
 import ChoiceRow from '../components/ChoiceRow';
 import EmptyState from '../components/EmptyState';
+import NoMatches from '../components/NoMatches';
 import NoticeCard from '../components/NoticeCard';
 import Panel from '../components/Panel';
 import Screen from '../components/Screen';
 import SearchField from '../components/SearchField';
 import SquareAvatar from '../components/SquareAvatar';
 import useInstalledApps from '../hooks/useInstalledApps';
+import useScrollReset from '../hooks/useScrollReset';
 import useSetting from '../hooks/useSetting';
 import { SPACING } from '../utils/theme';
 
@@ -21,6 +23,7 @@ export default function AppsScreen() {
   // Rows keep their positions while the user ticks them.
   const [initiallyExcluded] = useState(() => new Set(excludedApps));
   const [searchText, setSearchText] = useState('');
+  const listRef = useScrollReset(searchText);
 
   const visibleApps = useMemo(() => {
     const query = searchText.trim().toLowerCase();
@@ -58,13 +61,7 @@ export default function AppsScreen() {
 
   const emptyStates = {
     loading: null,
-    loaded: (
-      <EmptyState
-        icon="magnify"
-        message={t('settings.apps.noMatchHint')}
-        title={t('settings.apps.noMatch')}
-      />
-    ),
+    loaded: <NoMatches />,
     failed: (
       <EmptyState
         icon="alert-circle-outline"
@@ -87,6 +84,7 @@ export default function AppsScreen() {
         value={searchText}
       />
       <CardList
+        ref={listRef}
         data={visibleApps}
         keyExtractor={app => app.packageName}
         ListEmptyComponent={emptyStates[status]}

@@ -11,8 +11,8 @@ import SessionList from '../components/data/SessionList';
 import SessionSheet from '../components/data/SessionSheet';
 import IconAction from '../components/IconAction';
 import NoticeCard from '../components/NoticeCard';
-import useAppLabels from '../components/rules/useAppLabels';
 import Screen from '../components/Screen';
+import useAppLabels from '../hooks/useAppLabels';
 import usePolling from '../hooks/usePolling';
 import useRunThunk from '../hooks/useRunThunk';
 import {

@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSelector } from 'react-redux';
 import CardList from '../components/CardList';
+import EditorScreen from '../components/EditorScreen';
 import MainFab from '../components/MainFab';
 import NoticeCard from '../components/NoticeCard';
 import SectionTitle from '../components/SectionTitle';
-import EditorScreen from '../components/servers/EditorScreen';
 import GroupFields from '../components/servers/GroupFields';
 import {
   createGroupFormSchema,

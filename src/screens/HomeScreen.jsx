@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import AddServerButtons from '../components/AddServerButtons';
+import EmptyState from '../components/EmptyState';
 import ConnectionCard from '../components/home/ConnectionCard';
 import ConnectionNotice from '../components/home/ConnectionNotice';
 import ExitAddressCard from '../components/home/ExitAddressCard';
-import FirstRunPrompt from '../components/home/FirstRunPrompt';
 import ModeChips from '../components/home/ModeChips';
 import RatesCard from '../components/home/RatesCard';
 import Screen from '../components/Screen';
@@ -26,7 +27,12 @@ export default function HomeScreen() {
             <ExitAddressCard />
           </>
         ) : (
-          <FirstRunPrompt />
+          <EmptyState
+            icon="server-plus"
+            message={t('home.empty.message')}
+            title={t('home.empty.title')}>
+            <AddServerButtons />
+          </EmptyState>
         )}
       </ScrollContent>
     </Screen>

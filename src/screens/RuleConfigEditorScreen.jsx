@@ -1,7 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import ActionButton from '../components/ActionButton';
 import DiscardChangesDialog from '../components/DiscardChangesDialog';
 import CheckSummary from '../components/rules/editor/CheckSummary';
 import CodeInput from '../components/rules/editor/CodeInput';
@@ -10,6 +9,7 @@ import PageBar from '../components/rules/editor/PageBar';
 import ProblemSheet from '../components/rules/editor/ProblemSheet';
 import TextMenu from '../components/rules/editor/TextMenu';
 import useRuleTextCheck from '../components/rules/editor/useRuleTextCheck';
+import SaveButton from '../components/SaveButton';
 import Screen from '../components/Screen';
 import { normalizeText } from '../formats/text';
 import useRunThunk from '../hooks/useRunThunk';
@@ -23,7 +23,6 @@ export default function RuleConfigEditorScreen({ navigation }) {
   const { t } = useTranslation();
   const runThunk = useRunThunk();
   const config = useSelector(selectRuleConfig);
-  const isSavedRef = useRef(false);
   const [pagedText, setPagedText] = useState(() =>
     openPageAtLine(normalizeText(config?.text ?? ''), 1),
   );
@@ -73,7 +72,6 @@ export default function RuleConfigEditorScreen({ navigation }) {
       }),
     );
     runThunk(refreshRuleLists());
-    isSavedRef.current = true;
     if (navigation.isFocused()) {
       navigation.goBack();
     }
@@ -91,16 +89,12 @@ export default function RuleConfigEditorScreen({ navigation }) {
 
   const actions = (
     <>
-      <ActionButton
-        disabled={isSaving}
-        label={t('common.save')}
-        onPress={saveText}
-      />
       <TextMenu
         onFind={() => setIsFinding(true)}
         onReplace={replaceText}
         pagedText={pagedText}
       />
+      <SaveButton disabled={isSaving} onPress={saveText} />
     </>
   );
 
@@ -139,7 +133,7 @@ export default function RuleConfigEditorScreen({ navigation }) {
           pagedText={pagedText}
         />
       )}
-      <DiscardChangesDialog hasChanges={hasChanges} isSavedRef={isSavedRef} />
+      <DiscardChangesDialog hasChanges={hasChanges && !isSaving} />
     </Screen>
   );
 }

@@ -1,16 +1,13 @@
-import { useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import ActionButton from '../components/ActionButton';
 import ChoiceChips from '../components/ChoiceChips';
-import DiscardChangesDialog from '../components/DiscardChangesDialog';
+import EditorScreen from '../components/EditorScreen';
 import IconAction from '../components/IconAction';
 import OptionRow from '../components/OptionRow';
 import Panel from '../components/Panel';
 import RuleValueField from '../components/rules/RuleValueField';
 import TargetRow from '../components/rules/TargetRow';
-import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
 import SectionTitle from '../components/SectionTitle';
 import { parseRuleValue } from '../formats/rules';
@@ -63,14 +60,14 @@ function resolveRuleForm(formValues, { rules }) {
 export default function RuleEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
   const runThunk = useRunThunk();
-  const isSavedRef = useRef(false);
   const rules = useSelector(selectRules);
   const rule = rules.find(({ id }) => id === route.params?.ruleId);
-  const { control, formState, handleSubmit, setValue, clearErrors } = useForm({
+  const form = useForm({
     context: { rules },
     defaultValues: rule ?? NEW_RULE,
     resolver: resolveRuleForm,
   });
+  const { control, setValue, clearErrors } = form;
   const { field: matchTypeField } = useController({
     control,
     name: 'matchType',
@@ -93,18 +90,23 @@ export default function RuleEditorScreen({ navigation, route }) {
 
   async function runAndLeave(thunk) {
     if (await runThunk(thunk)) {
-      isSavedRef.current = true;
       navigation.goBack();
     }
   }
 
-  const saveRule = handleSubmit(draft =>
-    runAndLeave(
+  function saveRule(draft) {
+    return runAndLeave(
       rule
         ? updateRule(rule.id, draft)
         : addRule(draft, { message: { code: 'rules.editor.added' } }),
-    ),
-  );
+    );
+  }
+
+  function removeRule() {
+    // Edits of a deleted rule need no confirmation to discard.
+    form.reset();
+    runAndLeave(deleteRule(rule));
+  }
 
   const matchTypeOptions = Object.entries(ICONS_BY_MATCH_TYPE).map(
     ([value, icon]) => ({
@@ -115,16 +117,18 @@ export default function RuleEditorScreen({ navigation, route }) {
   );
 
   return (
-    <Screen
+    <EditorScreen
       actions={
         rule && (
           <IconAction
             icon="delete-outline"
             label={t('common.delete')}
-            onPress={() => runAndLeave(deleteRule(rule))}
+            onPress={removeRule}
           />
         )
       }
+      form={form}
+      onSave={saveRule}
       title={t(
         route.params?.ruleId
           ? 'rules.editor.editTitle'
@@ -158,17 +162,7 @@ export default function RuleEditorScreen({ navigation, route }) {
             value={targetField.value}
           />
         )}
-        <ActionButton
-          disabled={formState.isSubmitting}
-          label={t('common.save')}
-          mode="contained"
-          onPress={saveRule}
-        />
       </ScrollContent>
-      <DiscardChangesDialog
-        hasChanges={formState.isDirty}
-        isSavedRef={isSavedRef}
-      />
-    </Screen>
+    </EditorScreen>
   );
 }

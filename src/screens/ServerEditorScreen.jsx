@@ -1,12 +1,12 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import EditorScreen from '../components/EditorScreen';
 import FormField from '../components/FormField';
 import NoticeCard from '../components/NoticeCard';
 import OptionRow from '../components/OptionRow';
 import Panel from '../components/Panel';
 import ScrollContent from '../components/ScrollContent';
-import EditorScreen from '../components/servers/EditorScreen';
 import {
   changeProtocol,
   resolveServerForm,

@@ -1,12 +1,13 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import ActionButton from '../components/ActionButton';
-import EmptyState from '../components/EmptyState';
+import AddServerButtons from '../components/AddServerButtons';
+import EmptyScreen from '../components/EmptyScreen';
 import Screen from '../components/Screen';
 import AddButton from '../components/servers/AddButton';
 import ServerList from '../components/servers/ServerList';
 import ServerToolbar from '../components/servers/ServerToolbar';
+import TestAllButton from '../components/servers/TestAllButton';
 import useSortedSections from '../components/servers/useSortedSections';
 import useRunThunk from '../hooks/useRunThunk';
 import {
@@ -44,24 +45,24 @@ export default function ServersScreen() {
   return (
     <Screen
       actions={
-        hasServers && (
-          <ActionButton
-            icon={isTesting ? 'stop-circle-outline' : 'speedometer'}
-            label={t(isTesting ? 'servers.stopTest' : 'servers.testAll')}
-            onPress={toggleTest}
-          />
-        )
+        <>
+          {hasServers && (
+            <TestAllButton isTesting={isTesting} onPress={toggleTest} />
+          )}
+          <AddButton canAddGroup={hasServers} />
+        </>
       }
       isLoading={isTesting || isRefreshing}
       progress={testProgress}
       tabIcon={TAB_ICONS.Servers}
       title={t('common.tabs.Servers')}>
       {sections.length === 0 ? (
-        <EmptyState
+        <EmptyScreen
           icon="server-plus"
           message={t('servers.empty.message')}
-          title={t('servers.empty.title')}
-        />
+          title={t('servers.empty.title')}>
+          <AddServerButtons />
+        </EmptyScreen>
       ) : (
         <>
           <ServerToolbar
@@ -71,7 +72,6 @@ export default function ServersScreen() {
           <ServerList query={query} sections={matchingSections} />
         </>
       )}
-      <AddButton canAddGroup={hasServers} />
     </Screen>
   );
 }

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import CardList from '../components/CardList';
+import NoMatches from '../components/NoMatches';
 import Panel from '../components/Panel';
 import Row from '../components/Row';
-import NoMatches from '../components/rules/NoMatches';
 import OutcomeChip from '../components/rules/OutcomeChip';
 import { getListName } from '../components/rules/pickerOptions';
 import ServiceSheet from '../components/rules/ServiceSheet';
@@ -16,6 +16,7 @@ import {
   SERVICE_CATEGORIES,
   SERVICES,
 } from '../formats/bundledLists';
+import useScrollReset from '../hooks/useScrollReset';
 import { selectRules } from '../store/selectors';
 
 /** @returns the matching services, each category led by a heading and its own list */
@@ -44,6 +45,7 @@ export default function ServicesScreen() {
   const { t } = useTranslation();
   const rules = useSelector(selectRules);
   const [searchText, setSearchText] = useState('');
+  const listRef = useScrollReset(searchText);
   const [openedService, setOpenedService] = useState(null);
 
   function findServiceRule(service) {
@@ -80,6 +82,7 @@ export default function ServicesScreen() {
         value={searchText}
       />
       <CardList
+        ref={listRef}
         data={listServiceItems(t, searchText)}
         getItemType={item => (item.isHeading ? 'heading' : 'service')}
         keyExtractor={item => item.id}

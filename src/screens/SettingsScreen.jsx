@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import NavigationRow from '../components/NavigationRow';
 import OptionRow from '../components/OptionRow';
 import Panel from '../components/Panel';
+import { createRefreshIntervalOptions } from '../components/refreshIntervals';
 import ResolverRow from '../components/rules/ResolverRow';
 import Screen from '../components/Screen';
 import ScrollContent from '../components/ScrollContent';
@@ -15,18 +16,12 @@ import usePendingTask from '../hooks/usePendingTask';
 import useSetting from '../hooks/useSetting';
 import { TAB_ICONS } from '../utils/theme';
 
-const REFRESH_INTERVALS_HOURS = [1, 3, 6, 12, 24, 72];
-
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const [isPending, trackTask] = usePendingTask();
   const [refreshInterval, setRefreshInterval] = useSetting(
     'refreshIntervalHours',
   );
-  const intervalOptions = REFRESH_INTERVALS_HOURS.map(count => ({
-    value: count,
-    label: t('settings.everyHours', { count }),
-  }));
 
   return (
     <Screen
@@ -42,7 +37,7 @@ export default function SettingsScreen({ navigation }) {
           <OptionRow
             icon="update"
             onChange={setRefreshInterval}
-            options={intervalOptions}
+            options={createRefreshIntervalOptions(t, refreshInterval)}
             title={t('settings.refreshInterval')}
             value={refreshInterval}
           />

@@ -1,13 +1,13 @@
-import { useController, useForm } from 'react-hook-form';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import EditorScreen from '../components/EditorScreen';
 import FormField from '../components/FormField';
 import useFinishImport from '../components/import/useFinishImport';
 import Panel from '../components/Panel';
 import ScrollContent from '../components/ScrollContent';
 import SectionTitle from '../components/SectionTitle';
-import EditorScreen from '../components/servers/EditorScreen';
 import {
   SUBSCRIPTION_FORM_SCHEMA,
   toSubscriptionFormValues,

@@ -49,7 +49,7 @@ export default function ConnectionCard({ hasServers }) {
         />
       </TouchableRipple>
       <Text
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={styles.status}
         testID="tunnel-status"
         variant="headlineSmall">

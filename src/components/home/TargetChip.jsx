@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
-import { PROTOCOLS } from '../../formats/protocols';
 import {
   selectSelectedServerId,
   selectSelectedTarget,
@@ -12,6 +11,7 @@ import {
 import NavigationRow from '../NavigationRow';
 import Panel from '../Panel';
 import TargetAvatar from '../TargetAvatar';
+import { describeServer, getTargetTitle } from '../targetLabels';
 
 /** The selected server or group. It leads to the Servers tab. */
 export default function TargetChip() {
@@ -24,18 +24,18 @@ export default function TargetChip() {
   );
   const latency = useSelector(state => state.latencies[server?.id]);
 
-  function describeTarget() {
+  function getRowProps() {
     if (!target) {
       return { icon: 'server', title: t('home.chooseServer') };
     }
     const details = [
-      target.memberIds ? server?.name : PROTOCOLS[target.protocol].label,
+      target.memberIds ? server?.name : describeServer(target),
       latency?.alive &&
         t('common.units.milliseconds', { value: latency.latencyMs }),
     ];
     return {
       leading: <TargetAvatar target={target} />,
-      title: target.name,
+      title: getTargetTitle(target),
       subtitle: details.filter(Boolean).join(' · '),
     };
   }
@@ -47,7 +47,7 @@ export default function TargetChip() {
         onPress={() => navigation.navigate('Servers')}
         subtitleLines={2}
         titleLines={2}
-        {...describeTarget()}
+        {...getRowProps()}
       />
     </Panel>
   );

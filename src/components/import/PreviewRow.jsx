@@ -4,9 +4,9 @@ import { Text } from 'react-native-paper';
 import { getSubscriptionHost } from '../../store/subscriptionRecord';
 import ChoiceRow from '../ChoiceRow';
 import Panel from '../Panel';
-import { describeServer } from '../servers/labels';
 import ServerWarnings from '../servers/ServerWarnings';
 import TargetAvatar from '../TargetAvatar';
+import { describeServer, getTargetTitle } from '../targetLabels';
 
 /** A server draft or a subscription, with its checkbox. */
 function PreviewRow({ entry, isChecked, onToggle }) {
@@ -37,7 +37,7 @@ function PreviewRow({ entry, isChecked, onToggle }) {
         leading={<TargetAvatar target={entry} />}
         subtitle={`${describeServer(entry)} · ${entry.host}`}
         subtitleLines={2}
-        title={entry.name}
+        title={getTargetTitle(entry)}
         {...rowProps}>
         <ServerWarnings server={entry} />
       </ChoiceRow>

@@ -31,7 +31,7 @@ export default function PreviewSummary({
     <View style={styles.summary}>
       <View style={styles.counts}>
         <Text
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           style={{ color: colors.primary }}
           variant="titleMedium">
           {counts.filter(Boolean).join(' · ')}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../ActionButton';
+import ListSheet from '../ListSheet';
 import Panel from '../Panel';
 import Row from '../Row';
-import ListSheet from '../servers/ListSheet';
 import { describeSkippedEntry } from './describeSkippedEntry';
 
 /**

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useScrollReset from '../../hooks/useScrollReset';
 import CardList from '../CardList';
 import ChoiceRow from '../ChoiceRow';
+import NoMatches from '../NoMatches';
 import Panel from '../Panel';
 import SearchField from '../SearchField';
 import SquareAvatar from '../SquareAvatar';
-import NoMatches from './NoMatches';
 
 /**
  * A searchable list of radio buttons, for a full-height Sheet.
@@ -15,6 +16,7 @@ import NoMatches from './NoMatches';
 export default function PickerList({ options, value, onSelect }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
+  const listRef = useScrollReset(searchText);
   const query = searchText.trim().toLowerCase();
   const matches = options.filter(option =>
     `${option.label}\n${option.value ?? ''}`.toLowerCase().includes(query),
@@ -48,6 +50,7 @@ export default function PickerList({ options, value, onSelect }) {
         value={searchText}
       />
       <CardList
+        ref={listRef}
         data={matches}
         keyExtractor={option => String(option.value)}
         ListEmptyComponent={NoMatches}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { Icon, useTheme } from 'react-native-paper';
-import Row from '../Row';
+import DropdownRow from '../DropdownRow';
 import Sheet from '../Sheet';
 import PickerList from './PickerList';
 
@@ -13,7 +12,6 @@ export default function PickerRow({
   onChange,
   ...rowProps
 }) {
-  const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectValue(newValue) {
@@ -23,15 +21,9 @@ export default function PickerRow({
 
   return (
     <>
-      <Row
+      <DropdownRow
         onPress={() => setIsOpen(true)}
-        trailing={
-          <Icon
-            color={colors.onSurfaceVariant}
-            size={22}
-            source="chevron-down"
-          />
-        }
+
         {...rowProps}
       />
       {isOpen && (

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { parseDestination } from '../../formats/rules';
+import { isHttpUrl, parseDestination } from '../../formats/rules';
 import useSetting from '../../hooks/useSetting';
 import OptionRow from '../OptionRow';
-import CustomResolverSheet from './CustomResolverSheet';
+import UrlSheet from '../UrlSheet';
 
 const CUSTOM_OPTION = 'custom';
 const RESOLVER_NAMES_BY_URL = new Map([
@@ -11,6 +11,11 @@ const RESOLVER_NAMES_BY_URL = new Map([
   ['https://dns.google/dns-query', 'Google'],
   ['https://dns.quad9.net/dns-query', 'Quad9'],
 ]);
+
+function validateResolverUrl(url) {
+  const isValid = url.startsWith('https://') && isHttpUrl(url);
+  return isValid || 'rules.resolver.invalidUrl';
+}
 
 /** Chooses the DNS-over-HTTPS resolver that lets address rules apply to names. */
 export default function ResolverRow() {
@@ -69,10 +74,14 @@ export default function ResolverRow() {
         title={t('rules.resolver.title')}
         value={isCustom ? CUSTOM_OPTION : resolverUrl}
       />
-      <CustomResolverSheet
+      <UrlSheet
+        description={t('rules.resolver.customHint')}
+        label={t('rules.resolver.url')}
         onDismiss={() => setIsEditingUrl(false)}
         onSave={saveCustomUrl}
+        title={t('rules.resolver.customTitle')}
         url={isCustom ? resolverUrl : ''}
+        validateUrl={validateResolverUrl}
         visible={isEditingUrl}
       />
     </>

@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { HelperText } from 'react-native-paper';
 import { getCountryName } from '../../utils/countryNames';
+import FieldError from '../FieldError';
 import FormField from '../FormField';
 import Panel from '../Panel';
 import AppPickerRow from './AppPickerRow';
@@ -32,11 +32,7 @@ export default function RuleValueField({ control, matchType }) {
             value={field.value}
           />
         </Panel>
-        {fieldState.error && (
-          <HelperText role="alert" type="error">
-            {t(fieldState.error.message)}
-          </HelperText>
-        )}
+        <FieldError error={fieldState.error} />
       </View>
     );
   }

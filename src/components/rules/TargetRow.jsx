@@ -1,17 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { selectTarget } from '../../store/selectors';
+import DropdownRow from '../DropdownRow';
 import Panel from '../Panel';
-import Row from '../Row';
 import TargetAvatar from '../TargetAvatar';
 import TargetPickerSheet from '../TargetPickerSheet';
 
 /** Picks the server or group of a proxy rule. */
 export default function TargetRow({ value, onChange }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const target = useSelector(state => selectTarget(state, value));
   const [isOpen, setIsOpen] = useState(false);
 
@@ -33,16 +31,10 @@ export default function TargetRow({ value, onChange }) {
 
   return (
     <Panel>
-      <Row
+      <DropdownRow
         onPress={() => setIsOpen(true)}
         title={t('rules.editor.target')}
-        trailing={
-          <Icon
-            color={colors.onSurfaceVariant}
-            size={22}
-            source="chevron-down"
-          />
-        }
+
         {...describeTarget()}
       />
       <TargetPickerSheet

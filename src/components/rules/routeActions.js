@@ -3,7 +3,7 @@ export const ACTION_STYLES = {
   proxy: { icon: 'shield-lock-outline', tone: 'primary' },
   direct: { icon: 'arrow-top-right', tone: 'success' },
   reject: { icon: 'cancel', tone: 'error' },
-  tailscale: { icon: 'dots-grid', tone: 'tertiary' },
+  tailscale: { icon: 'lan', tone: 'tertiary' },
 };
 
 const BUILTIN_PREFIX = 'builtin:';

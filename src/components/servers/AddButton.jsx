@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import MainFab from '../MainFab';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../utils/theme';
+import IconAction from '../IconAction';
 import OptionSheet from '../OptionSheet';
 
 const ADD_ACTIONS = {
@@ -17,7 +19,7 @@ const ADD_ACTIONS = {
   group: { icon: 'layers-outline', route: 'GroupEditor', tone: 'tertiary' },
 };
 
-/** The Add FAB and its sheet. */
+/** The header's Add button and its sheet. */
 export default function AddButton({ canAddGroup }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -38,7 +40,14 @@ export default function AddButton({ canAddGroup }) {
 
   return (
     <>
-      <MainFab label={t('common.add')} onPress={() => setIsOpen(true)} />
+      <IconAction
+        icon="plus"
+        label={t('common.add')}
+        mode="contained"
+        onPress={() => setIsOpen(true)}
+        selected
+        style={styles.button}
+      />
       <OptionSheet
         onDismiss={() => setIsOpen(false)}
         onSelect={openScreen}
@@ -49,3 +58,7 @@ export default function AddButton({ canAddGroup }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginEnd: SPACING.small },
+});

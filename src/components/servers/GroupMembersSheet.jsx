@@ -3,11 +3,11 @@ import { useSelector } from 'react-redux';
 import useRunThunk from '../../hooks/useRunThunk';
 import { chooseGroupMember } from '../../store/groups';
 import { selectGroupsById, selectMemberIdInUse } from '../../store/selectors';
+import ListSheet from '../ListSheet';
 import Panel from '../Panel';
 import Row from '../Row';
-import { describeTarget } from './labels';
+import { describeTarget, getTargetTitle } from '../targetLabels';
 import LatencyLabel from './LatencyLabel';
-import ListSheet from './ListSheet';
 import SelectableAvatar from './SelectableAvatar';
 import useTargets from './useTargets';
 
@@ -36,7 +36,7 @@ export default function GroupMembersSheet({ groupId, onDismiss }) {
           subtitle={
             isInUse ? t('servers.group.inUse') : describeTarget(t, member)
           }
-          title={member.name}
+          title={getTargetTitle(member)}
           titleLines={2}
           trailing={<LatencyLabel serverId={member.id} />}
           {...choiceProps}

@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import useScrollReset from '../../hooks/useScrollReset';
 import {
   filterSections,
   flattenSections,
@@ -13,13 +14,16 @@ import { SPACING } from '../../utils/theme';
 import ActionButton from '../ActionButton';
 import CardList from '../CardList';
 import ChoiceRow from '../ChoiceRow';
-import EmptyState from '../EmptyState';
+import NoMatches from '../NoMatches';
 import Panel from '../Panel';
 import SearchField from '../SearchField';
 import Sheet from '../Sheet';
 import TargetAvatar from '../TargetAvatar';
-import { describeTarget, getSectionName } from './labels';
-import useScrollReset from './useScrollReset';
+import {
+  describeTarget,
+  getSectionName,
+  getTargetTitle,
+} from '../targetLabels';
 
 /**
  * Checks a group's members. A section's checkbox covers all its rows that match
@@ -77,7 +81,7 @@ export default function MemberPickerSheet({
         <ChoiceRow
           leading={<TargetAvatar target={item} />}
           subtitle={describeTarget(t, item)}
-          title={item.name}
+          title={getTargetTitle(item)}
           {...getCheckboxProps([item])}
         />
       </Panel>
@@ -100,13 +104,7 @@ export default function MemberPickerSheet({
         data={items}
         getItemType={getItemKind}
         keyExtractor={item => item.id}
-        ListEmptyComponent={
-          <EmptyState
-            icon="magnify"
-            message={t('servers.noMatches.message')}
-            title={t('servers.noMatches.title')}
-          />
-        }
+        ListEmptyComponent={NoMatches}
         renderItem={renderItem}
       />
       <ActionButton

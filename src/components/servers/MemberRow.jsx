@@ -5,7 +5,7 @@ import useFormatters from '../../hooks/useFormatters';
 import { SPACING } from '../../utils/theme';
 import IconAction from '../IconAction';
 import Panel from '../Panel';
-import { describeTarget } from './labels';
+import { describeTarget } from '../targetLabels';
 
 /** One entry of the group editor's ordered list. `onMove` gets the new index. */
 export default function MemberRow({ member, index, isLast, onMove, onRemove }) {

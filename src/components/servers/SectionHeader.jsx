@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 import useFormatters from '../../hooks/useFormatters';
 import { CARD_RADIUS, MIN_TOUCH_SIZE, SPACING } from '../../utils/theme';
-import { getSectionName } from './labels';
+import { getSectionName } from '../targetLabels';
 
 /** The collapsible title of the Groups or Manual section. */
 export default function SectionHeader({ section, isExpanded, onToggle }) {

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { describeServer } from './labels';
+import { describeServer } from '../targetLabels';
 import LatencyLabel from './LatencyLabel';
 import ServerWarnings from './ServerWarnings';
 import TargetCard from './TargetCard';

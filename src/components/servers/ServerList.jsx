@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
+import useScrollReset from '../../hooks/useScrollReset';
 import useSetting from '../../hooks/useSetting';
 import { selectSelectedTarget, selectServers } from '../../store/selectors';
 import { flattenSections, getItemKind } from '../../store/serverList';
 import { SPACING } from '../../utils/theme';
 import CardList from '../CardList';
-import EmptyState from '../EmptyState';
+import NoMatches from '../NoMatches';
 import NoticeCard from '../NoticeCard';
 import SectionTitle from '../SectionTitle';
+import { getSectionName } from '../targetLabels';
 import GroupCard from './GroupCard';
 import GroupMembersSheet from './GroupMembersSheet';
 import ItemActions from './ItemActions';
-import { getSectionName } from './labels';
 import SectionHeader from './SectionHeader';
 import ServerCard from './ServerCard';
 import SubscriptionCard from './SubscriptionCard';
-import useScrollReset from './useScrollReset';
 
 const selectIsSelectionMissing = state =>
   selectServers(state).length > 0 && !selectSelectedTarget(state);
@@ -84,15 +84,8 @@ function ServerList({ sections, query }) {
         ref={listRef}
         data={items}
         getItemType={getItemKind}
-        hasFab
         keyExtractor={item => item.id}
-        ListEmptyComponent={
-          <EmptyState
-            icon="magnify"
-            message={t('servers.noMatches.message')}
-            title={t('servers.noMatches.title')}
-          />
-        }
+        ListEmptyComponent={NoMatches}
         ListFooterComponent={
           items.length > sections.length && (
             <Text

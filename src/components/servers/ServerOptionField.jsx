@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { HelperText } from 'react-native-paper';
+import FieldError from '../FieldError';
 import OptionRow from '../OptionRow';
 import Panel from '../Panel';
 import SwitchRow from '../SwitchRow';
@@ -41,11 +41,7 @@ export default function ServerOptionField({ control, declaration }) {
           />
         )}
       </Panel>
-      {fieldState.error && (
-        <HelperText role="alert" type="error">
-          {t(fieldState.error.message)}
-        </HelperText>
-      )}
+      <FieldError error={fieldState.error} />
     </View>
   );
 }

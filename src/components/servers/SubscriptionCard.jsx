@@ -87,7 +87,7 @@ export default function SubscriptionCard({
       <View style={styles.footer}>
         <View style={styles.status}>
           <Text
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             style={{ color: colors.onSurfaceVariant }}
             variant="bodySmall">
             {describeRefresh()}

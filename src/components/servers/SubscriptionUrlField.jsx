@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { TextInput } from 'react-native-paper';
 import useRunThunk from '../../hooks/useRunThunk';
 import { readImportText } from '../../store/serverImport';
-import { MIN_TOUCH_SIZE } from '../../utils/theme';
 import FormField from '../FormField';
 import { extractSubscriptionUrl } from './subscriptionForm';
 
@@ -22,29 +19,17 @@ export default function SubscriptionUrlField({ form }) {
 
   return (
     <FormField
+      action={{
+        icon: 'content-paste',
+        label: t('import.sources.paste'),
+        onPress: () => runThunk(pasteUrl),
+      }}
       control={form.control}
       hint={t('servers.subscriptionEditor.urlHint')}
       inputMode="url"
       label={t('servers.subscriptionEditor.url')}
       maxLength={MAX_URL_LENGTH}
       name="url"
-      right={
-        <TextInput.Icon
-          accessibilityLabel={t('import.sources.paste')}
-          forceTextInputFocus={false}
-          icon="content-paste"
-          onPress={() => runThunk(pasteUrl)}
-          style={styles.pasteButton}
-        />
-      }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  pasteButton: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    borderRadius: MIN_TOUCH_SIZE / 2,
-  },
-});

@@ -6,6 +6,7 @@ import { selectSettings } from '../../store/selectors';
 import { switchTarget } from '../../store/settings';
 import Panel from '../Panel';
 import Row from '../Row';
+import { getTargetTitle } from '../targetLabels';
 import SelectableAvatar from './SelectableAvatar';
 
 /**
@@ -36,7 +37,7 @@ export default function TargetCard({
         onPress={() => runThunk(switchTarget(target.id))}
         role="radio"
         style={styles.row}
-        title={target.name}
+        title={getTargetTitle(target)}
         titleLines={2}
         {...rowProps}
       />

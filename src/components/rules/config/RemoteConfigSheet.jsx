@@ -74,6 +74,7 @@ export default function RemoteConfigSheet({ visible, onDismiss }) {
         inputMode="url"
         label={t('rules.remote.url')}
         name="url"
+        onSubmitEditing={loadConfig}
         rules={{ validate: validateUrl }}
       />
       {loadError && (

@@ -1,12 +1,13 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useScrollReset from '../../../hooks/useScrollReset';
 import { joinPages } from '../../../utils/pagedText';
 import CardList from '../../CardList';
 import NavigationRow from '../../NavigationRow';
+import NoMatches from '../../NoMatches';
 import Panel from '../../Panel';
 import SearchField from '../../SearchField';
 import Sheet from '../../Sheet';
-import NoMatches from '../NoMatches';
 
 const MAX_MATCH_COUNT = 500;
 const MAX_PREVIEW_LENGTH = 200;
@@ -32,6 +33,7 @@ function findLines(lineTexts, query) {
 export default function FindSheet({ pagedText, onSelectLine, onDismiss }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
+  const listRef = useScrollReset(searchText);
   const query = useDeferredValue(searchText.trim().toLowerCase());
   const lineTexts = useMemo(
     () => joinPages(pagedText).split('\n'),
@@ -67,6 +69,7 @@ export default function FindSheet({ pagedText, onSelectLine, onDismiss }) {
         value={searchText}
       />
       <CardList
+        ref={listRef}
         data={lines}
         keyExtractor={String}
         ListEmptyComponent={query ? NoMatches : null}

@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import CardList from '../../CardList';
+import ListSheet from '../../ListSheet';
 import NavigationRow from '../../NavigationRow';
 import Panel from '../../Panel';
-import Sheet from '../../Sheet';
 import { describeProblem } from './describeProblem';
 import { ICONS_BY_SEVERITY } from './editorMetrics';
 
@@ -17,7 +16,7 @@ export default function ProblemSheet({
   const { t } = useTranslation();
   const problems = useMemo(() => errors.concat(warnings), [errors, warnings]);
 
-  function renderProblem({ item: problem, index }) {
+  function renderProblem(problem, index) {
     const severity = index < errors.length ? 'error' : 'warning';
     return (
       <Panel>
@@ -33,15 +32,14 @@ export default function ProblemSheet({
   }
 
   return (
-    <Sheet
+    <ListSheet
       description={t(
         errors.length > 0 ? 'rules.text.errorsHint' : 'rules.text.warningsHint',
       )}
-      isFullHeight
+      items={problems}
       onDismiss={onDismiss}
+      renderItem={renderProblem}
       title={t('rules.text.problems')}
-      visible>
-      <CardList data={problems} renderItem={renderProblem} />
-    </Sheet>
+    />
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { assertInputSize } from '../../../formats/inputLimit';
 import useDevice from '../../../hooks/useDevice';
 import useRunThunk from '../../../hooks/useRunThunk';
-import { showMessage } from '../../../store/messages';
+import { copyText } from '../../../store/clipboard';
 import { AppError } from '../../../utils/AppError';
 import { MAX_INPUT_BYTES, MAX_INPUT_MEGABYTES } from '../../../utils/limits';
 import { joinPages } from '../../../utils/pagedText';
@@ -45,10 +45,7 @@ export default function TextMenu({ pagedText, onFind, onReplace }) {
         offerText(await file.readText());
       }
     },
-    async copy(dispatch) {
-      await clipboard.writeText(joinPages(pagedText));
-      dispatch(showMessage({ code: 'common.copied' }));
-    },
+    copy: dispatch => dispatch(copyText(joinPages(pagedText))),
   };
   const options = [
     { value: 'find', label: t('rules.text.find'), icon: 'magnify' },

@@ -1,4 +1,5 @@
-import { PROTOCOLS } from '../../formats/protocols';
+import { PROTOCOLS } from '../formats/protocols';
+import { findFlagEmoji } from '../utils/flags';
 
 /** @returns {string} technical names only, such as 'VLESS · REALITY · grpc' */
 export function describeServer({ protocol, params }) {
@@ -9,6 +10,12 @@ export function describeServer({ protocol, params }) {
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** The name without the flag, for a row whose TargetAvatar shows that flag. */
+export function getTargetTitle({ name, memberIds }) {
+  const flag = !memberIds && findFlagEmoji(name);
+  return (flag && name.replace(flag, '').trim()) || name;
 }
 
 /** A server's protocol or a group's type. */

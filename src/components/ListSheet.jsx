@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
-import CardList from '../CardList';
-import Sheet from '../Sheet';
+import CardList from './CardList';
+import Sheet from './Sheet';
 
 const MAX_FITTED_ITEM_COUNT = 8;
 
@@ -10,10 +10,13 @@ export default function ListSheet({ items, renderItem, ...sheetProps }) {
   return (
     <Sheet isFullHeight={isLong} visible {...sheetProps}>
       {isLong ? (
-        <CardList data={items} renderItem={({ item }) => renderItem(item)} />
+        <CardList
+          data={items}
+          renderItem={({ item, index }) => renderItem(item, index)}
+        />
       ) : (
         items.map((item, index) => (
-          <Fragment key={index}>{renderItem(item)}</Fragment>
+          <Fragment key={index}>{renderItem(item, index)}</Fragment>
         ))
       )}
     </Sheet>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../utils/theme';
-import ActionButton from '../ActionButton';
+import { SPACING } from '../utils/theme';
+import ActionButton from './ActionButton';
 
 /** Sits in the header, where the keyboard cannot cover it. */
 export default function SaveButton(buttonProps) {

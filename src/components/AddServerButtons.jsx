@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../ActionButton';
-import EmptyState from '../EmptyState';
+import ActionButton from './ActionButton';
 
-export default function FirstRunPrompt() {
+/** The ways to add a first server, for an EmptyState. */
+export default function AddServerButtons() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <EmptyState
-      icon="server-plus"
-      message={t('home.empty.message')}
-      title={t('home.empty.title')}>
+    <>
       <ActionButton
         icon="content-paste"
         label={t('home.empty.paste')}
@@ -29,6 +26,6 @@ export default function FirstRunPrompt() {
         mode="contained-tonal"
         onPress={() => navigation.navigate('SubscriptionEditor', {})}
       />
-    </EmptyState>
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import useInstalledApps from '../../hooks/useInstalledApps';
+import useInstalledApps from './useInstalledApps';
 
 /** @returns {(packageName: string) => string} falls back to the package name */
 export default function useAppLabels() {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import EmptyState from '../EmptyState';
+import EmptyState from './EmptyState';
 
 export default function NoMatches() {
   const { t } = useTranslation();
