@@ -3,12 +3,13 @@ import { startDaemon } from '../dev/harness';
 import {
   connectTunnel,
   getButton,
+  getRow,
+  goBack,
   importFirstServers,
   openTab,
   pickFile,
 } from './support/actions';
 import { openApp } from './support/openApp';
-import { getRow } from './support/ruleActions';
 import { addGroup, getTargetRow } from './support/serverActions';
 import { joinTailnet } from './support/tailscaleActions';
 import { expect, test } from './support/test';
@@ -90,7 +91,7 @@ test('a backup holds no connection log and no Tailscale key', async ({
   daemon,
 }) => {
   const { authKey } = await joinTailnet(page, testbed);
-  await getButton(page, 'Back').click();
+  await goBack(page);
   await connectTunnel(page);
   await daemon.fetchSite('https://visited.example.org/');
   await openTab(page, 'Data');

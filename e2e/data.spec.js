@@ -1,9 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { getButton, getConnectSwitch, openTab } from './support/actions';
+import {
+  getButton,
+  getConnectSwitch,
+  getRow,
+  openTab,
+} from './support/actions';
 import {
   connectWithTwoServers,
   expectCarrier,
-  getRow,
   getSessionRows,
 } from './support/ruleActions';
 import { expect, test } from './support/test';

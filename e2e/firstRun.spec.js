@@ -2,10 +2,11 @@ import {
   connectTunnel,
   getButton,
   getConnectSwitch,
+  getRow,
   openTab,
   setClipboardText,
 } from './support/actions';
-import { getRow, getSessionRows } from './support/ruleActions';
+import { getSessionRows } from './support/ruleActions';
 import {
   getTargetRow,
   pasteText,

@@ -1,14 +1,14 @@
 import {
   getButton,
   getConnectSwitch,
+  getField,
+  getRow,
   importFirstServers,
   openLink,
   pickFile,
   setClipboardText,
 } from './support/actions';
 import {
-  getField,
-  getRow,
   getTargetRow,
   pasteText,
   renameLink,
@@ -26,7 +26,7 @@ test('acceptance 2: a pasted REALITY link is previewed and saved under Manual', 
 
   await saveAndOpenServers(page);
 
-  await expect(getRow(page, 'button', 'Manual')).toContainText('1');
+  await expect(getRow(page, 'Manual')).toContainText('1');
   await expect(getTargetRow(page, 'vless-reality')).toBeChecked();
 });
 
@@ -72,7 +72,7 @@ test('only checked rows are saved', async ({ page, testbed }) => {
   const { trojan, vmess } = testbed.servers;
   await pasteText(page, `${trojan.link}\n${vmess.link}`);
 
-  await getRow(page, 'checkbox', 'trojan').click();
+  await getRow(page, 'trojan', 'checkbox').click();
   await saveAndOpenServers(page);
 
   await expect(getTargetRow(page, 'vmess')).toBeVisible();
@@ -119,7 +119,7 @@ test('a Clash file with a byte-order mark is imported', async ({ page }) => {
 
   await pickFile(page, getButton(page, 'File'), yaml);
 
-  await expect(getRow(page, 'checkbox', 'Office')).toBeChecked();
+  await expect(getRow(page, 'Office', 'checkbox')).toBeChecked();
 });
 
 test("another client's link opens the preview and downloads nothing before Save", async ({
@@ -134,7 +134,7 @@ test("another client's link opens the preview and downloads nothing before Save"
     page,
     `clash://install-config?url=${encodeURIComponent(url)}&name=Acme`,
   );
-  await expect(getRow(page, 'checkbox', 'Acme')).toBeChecked();
+  await expect(getRow(page, 'Acme', 'checkbox')).toBeChecked();
   expect(await testbed.getRequests(new URL(url).hostname)).toEqual([]);
 
   await saveAndOpenServers(page);

@@ -1,7 +1,6 @@
-import { getButton, setClipboardText } from './support/actions';
+import { getButton, getField, setClipboardText } from './support/actions';
 import {
   addGroup,
-  getField,
   getTargetRow,
   openTargetAction,
   pasteText,

@@ -1,10 +1,11 @@
-import { getButton, openTab, pickFile } from './support/actions';
 import {
-  connectWithTwoServers,
-  expectCarrier,
+  getButton,
   getRow,
   goBack,
-} from './support/ruleActions';
+  openTab,
+  pickFile,
+} from './support/actions';
+import { connectWithTwoServers, expectCarrier } from './support/ruleActions';
 import { expect, test } from './support/test';
 
 function getEditor(page) {

@@ -1,10 +1,8 @@
-import { getButton, openTab } from './support/actions';
+import { getButton, getRow, goBack, openTab } from './support/actions';
 import {
   connectWithTwoServers,
   expectCarrier,
-  getRow,
   getSessionRows,
-  goBack,
 } from './support/ruleActions';
 import { expect, test } from './support/test';
 

@@ -2,8 +2,7 @@ import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
 import { getLaunchOptions } from '../scripts/chromium';
-import { connectTunnel, getButton } from './support/actions';
-import { getField } from './support/serverActions';
+import { connectTunnel, getButton, getField } from './support/actions';
 import { expect, test } from './support/test';
 import { writeQrVideo } from './support/writeQrVideo';
 

@@ -1,13 +1,14 @@
 import {
   connectTunnel,
   getButton,
+  getField,
+  getRow,
+  goBack,
   importFirstServers,
   openTab,
 } from './support/actions';
 import {
   addSubscription,
-  getField,
-  getRow,
   getTargetRow,
   openAddAction,
   openTargetAction,
@@ -16,7 +17,7 @@ import {
 import { expect, test } from './support/test';
 
 async function chooseOption(page, title, option) {
-  await getRow(page, 'button', title).click();
+  await getRow(page, title).click();
   await page.getByRole('radio', { name: option, exact: true }).click();
 }
 
@@ -64,11 +65,11 @@ test('leaving asks first only when something has changed', async ({
   await importFirstServers(page, [testbed.servers['vless-reality'].link]);
   await openTab(page, 'Servers');
   await openTargetAction(page, 'vless-reality', 'Edit');
-  await getButton(page, 'Back').click();
+  await goBack(page);
 
   await openTargetAction(page, 'vless-reality', 'Edit');
   await chooseOption(page, 'Protocol', 'VMess');
-  await getButton(page, 'Back').click();
+  await goBack(page);
   await getButton(page, 'Discard').click();
 
   await expect(getTargetRow(page, 'vless-reality')).toContainText('VLESS');

@@ -2,11 +2,11 @@ import {
   connectTunnel,
   getButton,
   getClipboardText,
+  getRow,
   importFirstServers,
   openTab,
 } from './support/actions';
 import {
-  getRow,
   getTargetRow,
   openAddAction,
   openTargetAction,
@@ -92,7 +92,7 @@ test('Test all streams results without moving rows, and can be stopped', async (
 });
 
 test('a search finds servers in a collapsed section', async ({ page }) => {
-  await getRow(page, 'button', 'Manual').click();
+  await getRow(page, 'Manual').click();
   await expect(getTargetRow(page, 'vmess')).toBeHidden();
 
   await page.getByRole('searchbox').fill('VME');

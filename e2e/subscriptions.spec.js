@@ -1,8 +1,7 @@
 import { STATUS_COLORS } from '../src/utils/theme';
-import { connectTunnel, getButton, openTab } from './support/actions';
+import { connectTunnel, getButton, getField, openTab } from './support/actions';
 import {
   addSubscription,
-  getField,
   getTargetRow,
   openAddAction,
   saveAndOpenServers,

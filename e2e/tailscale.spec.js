@@ -2,10 +2,12 @@ import {
   connectTunnel,
   getButton,
   getClipboardText,
+  getRow,
+  goBack,
   importFirstServers,
   openTab,
 } from './support/actions';
-import { getRow, getSessionRows } from './support/ruleActions';
+import { getSessionRows } from './support/ruleActions';
 import {
   enableTailscale,
   getTailscaleSwitch,
@@ -18,7 +20,7 @@ test.describe('while connected', () => {
   test.beforeEach(async ({ page, testbed }) => {
     await importFirstServers(page, [testbed.servers.trojan.link]);
     await joinTailnet(page, testbed);
-    await getButton(page, 'Back').click();
+    await goBack(page);
     await connectTunnel(page);
     await openTab(page, 'Data');
   });

@@ -4,12 +4,27 @@ export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
 
+export function getField(page, name) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+/** Finds a control by its title, whatever its subtitle. */
+export function getRow(page, title, role = 'button') {
+  return page
+    .getByRole(role)
+    .filter({ has: page.getByText(title, { exact: true }) });
+}
+
 export function getConnectSwitch(page) {
   return page.getByRole('switch', { name: 'Connect', exact: true });
 }
 
 export async function openTab(page, name) {
   await page.getByRole('tab', { name }).click();
+}
+
+export async function goBack(page) {
+  await getButton(page, 'Back').click();
 }
 
 export async function setClipboardText(page, text) {

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { connectTunnel, getButton, importFirstServers } from './actions';
+import { connectTunnel, importFirstServers } from './actions';
 
 /** Connects with 'shadowsocks' selected and 'trojan' as a second server. */
 export async function connectWithTwoServers(page, { servers }) {
@@ -29,17 +29,6 @@ export async function expectCarrier(
   await expect.poll(requestCarrier).toBe(expectedCarrier);
 }
 
-/** Finds a control by its title, whatever its subtitle. */
-export function getRow(page, title, role = 'button') {
-  return page
-    .getByRole(role)
-    .filter({ has: page.getByText(title, { exact: true }) });
-}
-
 export function getSessionRows(page, host) {
   return page.getByTestId('session-row').filter({ hasText: host });
-}
-
-export async function goBack(page) {
-  await getButton(page, 'Back').click();
 }

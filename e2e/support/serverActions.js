@@ -1,22 +1,17 @@
 import { expect } from '@playwright/test';
-import { getButton, openTab, setClipboardText } from './actions';
+import {
+  getButton,
+  getField,
+  getRow,
+  openTab,
+  setClipboardText,
+} from './actions';
 
 const LONG_PRESS_MS = 900;
 
-/** The control with `role` that shows exactly `text` as one of its lines. */
-export function getRow(page, role, text) {
-  return page
-    .getByRole(role)
-    .filter({ has: page.getByText(text, { exact: true }) });
-}
-
 /** A server's or group's row on the Servers tab. */
 export function getTargetRow(page, name) {
-  return getRow(page, 'radio', name);
-}
-
-export function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
+  return getRow(page, name, 'radio');
 }
 
 export function renameLink(link, name) {
@@ -60,7 +55,7 @@ export async function addSubscription(page, url, name) {
 export async function chooseMembers(page, memberNames) {
   await getButton(page, 'Choose members').click();
   for (const name of memberNames) {
-    await getRow(page, 'checkbox', name).click();
+    await getRow(page, name, 'checkbox').click();
   }
   await page.getByRole('button', { name: /^Done/ }).click();
 }

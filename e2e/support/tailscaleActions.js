@@ -1,6 +1,5 @@
 import { expect } from '@playwright/test';
-import { getButton, openTab } from './actions';
-import { getRow } from './ruleActions';
+import { getButton, getRow, openTab } from './actions';
 
 export function getTailscaleSwitch(page) {
   return page.getByRole('switch', { name: /Use Tailscale/ });
