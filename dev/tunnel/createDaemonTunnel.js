@@ -1,11 +1,13 @@
+import { stringifyInSteps } from '../../src/utils/stringifyInSteps';
+import { runInSlices } from '../../src/utils/timeSlicing';
 import { createEventEmitter } from './createEventEmitter';
 import { openEventStream } from './openEventStream';
-import { postToDaemon } from './postToDaemon';
+import { postJsonToDaemon } from './postToDaemon';
 
+const CONFIG_CALL_NAMES = ['start', 'setConfig'];
 const CALL_NAMES = [
-  'start',
+  ...CONFIG_CALL_NAMES,
   'stop',
-  'setConfig',
   'switchTarget',
   'stats',
   'testLatency',
@@ -24,6 +26,13 @@ const CALL_NAMES = [
   'openVpnSettings',
 ];
 
+/** Serializes a config in slices, as modules/tunnel/index.js does. */
+async function serializeArguments(name, callArguments) {
+  return CONFIG_CALL_NAMES.includes(name)
+    ? `[${await runInSlices(stringifyInSteps(callArguments[0]))}]`
+    : JSON.stringify(callArguments);
+}
+
 /**
  * The tunnel interface on the dev daemon, for the browser and Node.
  * @param {import('./postToDaemon').DaemonEndpoint} endpoint
@@ -36,7 +45,8 @@ export function createDaemonTunnel(endpoint) {
   async function callDaemon(name, callArguments) {
     // A listener that was added before a call gets every event of that call.
     await eventStream?.opened;
-    return postToDaemon(endpoint, `/call/${name}`, callArguments);
+    const json = await serializeArguments(name, callArguments);
+    return postJsonToDaemon(endpoint, `/call/${name}`, json);
   }
 
   async function emitCurrentState() {

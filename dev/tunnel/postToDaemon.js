@@ -11,11 +11,17 @@
  * @param {Array} callArguments
  * @returns {Promise<*>} the decoded result; undefined when the call has none
  */
-export async function postToDaemon({ url, token }, path, callArguments) {
-  // With the token in the query and a text body, a browser sends no preflight.
+export function postToDaemon(endpoint, path, callArguments) {
+  return postJsonToDaemon(endpoint, path, JSON.stringify(callArguments));
+}
+
+/** `postToDaemon` for arguments that are already serialized. */
+export async function postJsonToDaemon({ url, token }, path, json) {
+  // With the token in the query and an untyped body, a browser sends no
+  // preflight. Its network inspector would copy a text body, but not a Blob.
   const response = await fetch(`${url}${path}?token=${token}`, {
     method: 'POST',
-    body: JSON.stringify(callArguments),
+    body: new Blob([json]),
   });
   const text = await response.text();
   if (!response.ok) {

@@ -28,7 +28,12 @@ function listTypedefProperties(typedefName) {
 
 /** Makes every call of the JavaScript module, and returns what reached Kotlin. */
 async function traceNativeCalls() {
-  await Promise.all(Object.values(tunnel).map(callTunnel => callTunnel()));
+  const { start, setConfig, ...otherCalls } = tunnel;
+  await Promise.all([
+    start({}),
+    setConfig({}),
+    ...Object.values(otherCalls).map(callTunnel => callTunnel()),
+  ]);
   return mockCallNative.mock.calls.map(
     ([moduleName, functionName, coreCallName]) => ({
       moduleName,

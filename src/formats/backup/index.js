@@ -2,7 +2,7 @@ import compareVersions from 'semver/functions/compare';
 import parseVersion from 'semver/functions/parse';
 import { AppError } from '../../utils/AppError';
 import { MAX_BACKUP_MEGABYTES, MAX_RULE_COUNT } from '../../utils/limits';
-import { splitIntoBatches } from '../../utils/splitIntoBatches';
+import { stringifyInSteps } from '../../utils/stringifyInSteps';
 import { assertServerCount, exceedsByteCount } from '../inputLimit';
 import { assertValidReferences } from './references';
 import { RECORD_SCHEMAS, SETTINGS_SCHEMA } from './schema';
@@ -10,7 +10,6 @@ import { RECORD_SCHEMAS, SETTINGS_SCHEMA } from './schema';
 const BACKUP_FORMAT = 'wayfork-backup';
 const BACKUP_VERSION = '1.0.0';
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
-const RECORDS_PER_STEP = 100;
 
 function createSizeError() {
   return new AppError('errors.backup.tooLarge', {
@@ -24,37 +23,23 @@ export function assertBackupSize(byteCount) {
   }
 }
 
-/** @returns {Generator<undefined, string>} the same as `JSON.stringify(records)` */
-function* stringifyRecords(records) {
-  const batchTexts = [];
-  for (const batch of splitIntoBatches(records, RECORDS_PER_STEP)) {
-    batchTexts.push(JSON.stringify(batch).slice(1, -1));
-    yield;
-  }
-  return `[${batchTexts.join()}]`;
-}
-
 /**
  * @param {import('../../types/configuration').Configuration} configuration
  * @returns {Generator<undefined, string>} the backup file's text
  * @throws {AppError} rather than write a file too large to restore
  */
 export function* formatBackup(configuration) {
-  const jsonByKey = {
-    format: JSON.stringify(BACKUP_FORMAT),
-    version: JSON.stringify(BACKUP_VERSION),
-    servers: yield* stringifyRecords(configuration.servers),
-    subscriptions: yield* stringifyRecords(configuration.subscriptions),
-    groups: yield* stringifyRecords(configuration.groups),
-    rules: yield* stringifyRecords(configuration.rules),
-    configs: yield* stringifyRecords(configuration.ruleConfigs),
-    lists: yield* stringifyRecords(configuration.ruleLists),
-    settings: JSON.stringify(SETTINGS_SCHEMA.parse(configuration.settings)),
-  };
-  const members = Object.entries(jsonByKey).map(
-    ([key, json]) => `"${key}":${json}`,
-  );
-  const text = `{${members.join()}}`;
+  const text = yield* stringifyInSteps({
+    format: BACKUP_FORMAT,
+    version: BACKUP_VERSION,
+    servers: configuration.servers,
+    subscriptions: configuration.subscriptions,
+    groups: configuration.groups,
+    rules: configuration.rules,
+    configs: configuration.ruleConfigs,
+    lists: configuration.ruleLists,
+    settings: SETTINGS_SCHEMA.parse(configuration.settings),
+  });
   if (exceedsByteCount(text, MAX_BACKUP_BYTES)) {
     throw createSizeError();
   }

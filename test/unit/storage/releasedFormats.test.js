@@ -21,9 +21,11 @@ test('a version 1 database opens whole', async () => {
 
 test('a version 1 backup restores whole', async () => {
   const contents = readFixture('backup.json');
-  const { store } = await createTestStore({
+  const { store, unsubscribe } = await createTestStore({
     createId: () => expectedConfiguration.settings.controlKey,
   });
+  // Tunnel events would add the detected country.
+  unsubscribe();
 
   const backup = await readBackup({
     size: contents.length,
