@@ -1,20 +1,15 @@
 // These tests run the Android code paths, which the browser tests cannot reach.
-import {
-  act,
-  configure,
-  fireEvent,
-  render,
-  screen,
-} from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createApp } from '../../src/App';
+import RatesCard from '../../src/components/home/RatesCard';
 import { createTestDevice, createTestStore } from '../support/createTestStore';
 import { openSqlDatabase } from '../support/openSqlDatabase';
 import { addServers } from '../support/serverFixtures';
 
-configure({ asyncUtilTimeout: 20_000 });
-
 beforeEach(() => {
+  // A real timer could update a component outside act().
+  jest.useFakeTimers();
   AppState.currentState = 'active';
   AppState.addEventListener.mockClear();
 });
@@ -39,6 +34,11 @@ async function connectTunnel() {
   await screen.findByText('Connected');
 }
 
+async function openTab(name) {
+  const tab = await screen.findByRole('tab', { name });
+  await act(async () => fireEvent.press(tab));
+}
+
 function setAppState(state) {
   AppState.currentState = state;
   act(() =>
@@ -46,6 +46,21 @@ function setAppState(state) {
       listener(state),
     ),
   );
+}
+
+/** @returns a function that counts the elements in `root` that the update rendered */
+async function trackNextRateUpdate() {
+  const listElements = root => root.findAll(() => true);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  const propsByElement = new Map(
+    listElements(screen.root).map(element => [element, element.props]),
+  );
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  // A component that renders gives each of its children a new props object.
+  return root =>
+    listElements(root).filter(
+      element => element.props !== propsByElement.get(element),
+    ).length;
 }
 
 test('the connect switch gives haptic feedback', async () => {
@@ -64,7 +79,6 @@ test.each([
   'in the %s state, rates are read %d times in 5 s',
   async (appState, expectedCount) => {
     const device = await createDeviceWithServer();
-    jest.useFakeTimers();
     renderApp(device);
     await connectTunnel();
     setAppState(appState);
@@ -75,6 +89,58 @@ test.each([
     expect(device.tunnel.stats).toHaveBeenCalledTimes(expectedCount);
   },
 );
+
+test('a rate update renders only the rates card', async () => {
+  renderApp(await createDeviceWithServer());
+  await connectTunnel();
+
+  const countRenderedElements = await trackNextRateUpdate();
+
+  const countInCard = countRenderedElements(screen.root.findByType(RatesCard));
+  expect(countInCard).toBeGreaterThan(0);
+  expect(countRenderedElements(screen.root)).toBe(countInCard);
+});
+
+test('a rate update renders nothing while another tab is shown', async () => {
+  renderApp(await createDeviceWithServer());
+  await connectTunnel();
+  await openTab('Servers');
+
+  const countRenderedElements = await trackNextRateUpdate();
+
+  expect(countRenderedElements(screen.root)).toBe(0);
+});
+
+test('while hidden on Data, the app makes no call to the tunnel', async () => {
+  const device = await createDeviceWithServer();
+  renderApp(device);
+  await connectTunnel();
+  await openTab('Data');
+  setAppState('background');
+  const spies = Object.keys(device.tunnel).map(name =>
+    jest.spyOn(device.tunnel, name),
+  );
+
+  await act(() => jest.advanceTimersByTimeAsync(120_000));
+
+  expect(spies.flatMap(spy => spy.mock.calls)).toEqual([]);
+});
+
+test('while hidden, the app listens to no tunnel event', async () => {
+  const device = await createDeviceWithServer();
+  const listeners = new Set();
+  device.tunnel.addListener = (eventName, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  };
+  renderApp(device);
+  await screen.findByText('Not connected');
+  expect(listeners.size).toBeGreaterThan(0);
+
+  setAppState('background');
+
+  expect(listeners.size).toBe(0);
+});
 
 test('a tunnel that the tile stopped while the app was hidden shows as stopped', async () => {
   const device = await createDeviceWithServer();
@@ -103,7 +169,7 @@ test('a screen that throws offers a way back to Home', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   const device = await createDeviceWithServer();
   renderApp(device);
-  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await openTab('Settings');
   const getAppInfo = jest
     .spyOn(device.system, 'getAppInfo')
     .mockReturnValue(null);
@@ -117,13 +183,15 @@ test('a screen that throws offers a way back to Home', async () => {
   consoleError.mockRestore();
 });
 
-test.each(['Servers', 'Data', 'Rules', 'Settings'])(
-  'the %s tab renders on Android',
-  async name => {
-    renderApp(await createDeviceWithServer());
+test.each([
+  ['Servers', 'Test all'],
+  ['Data', 'No connections yet'],
+  ['Rules', 'Block ads/trackers'],
+  ['Settings', 'Back up'],
+])('the %s tab renders on Android', async (name, expectedText) => {
+  renderApp(await createDeviceWithServer());
 
-    fireEvent.press(await screen.findByRole('tab', { name }));
+  await openTab(name);
 
-    expect(await screen.findByRole('header', { name })).toBeVisible();
-  },
-);
+  expect(await screen.findByText(expectedText)).toBeVisible();
+});

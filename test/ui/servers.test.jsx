@@ -1,21 +1,17 @@
-import {
-  act,
-  configure,
-  fireEvent,
-  render,
-  screen,
-} from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Text } from 'react-native';
 import { createApp } from '../../src/App';
 import { createTestDevice, createTestStore } from '../support/createTestStore';
 import { addGroup, addServers } from '../support/serverFixtures';
 
-configure({ asyncUtilTimeout: 20_000 });
-
 beforeEach(() => {
+  // A real timer could update a component outside act().
+  jest.useFakeTimers();
   AppState.currentState = 'active';
   AppState.addEventListener.mockClear();
 });
+
+afterEach(() => jest.useRealTimers());
 
 function renderApp(device) {
   const App = createApp(device);
