@@ -4,6 +4,7 @@ import { AppError } from '../../utils/AppError';
 import { MAX_BACKUP_MEGABYTES, MAX_RULE_COUNT } from '../../utils/limits';
 import { stringifyInSteps } from '../../utils/stringifyInSteps';
 import { assertServerCount, exceedsByteCount } from '../inputLimit';
+import { parseJson } from '../text';
 import { assertValidReferences } from './references';
 import { RECORD_SCHEMAS, SETTINGS_SCHEMA } from './schema';
 
@@ -47,15 +48,14 @@ export function* formatBackup(configuration) {
 }
 
 function parseEnvelope(text) {
-  let envelope;
-  try {
-    // trim() also removes a byte-order mark.
-    envelope = JSON.parse(text.trim());
-  } catch {
-    const isOurFormat = text.includes(`"${BACKUP_FORMAT}"`);
-    throw new AppError(
-      isOurFormat ? 'errors.backup.truncated' : 'errors.backup.foreign',
-    );
+  // A large file of another kind is refused without being parsed.
+  if (!text.includes(`"${BACKUP_FORMAT}"`)) {
+    throw new AppError('errors.backup.foreign');
+  }
+  // trim() also removes a byte-order mark.
+  const envelope = parseJson(text.trim());
+  if (envelope === undefined) {
+    throw new AppError('errors.backup.truncated');
   }
   if (envelope?.format !== BACKUP_FORMAT) {
     throw new AppError('errors.backup.foreign');

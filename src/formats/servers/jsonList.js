@@ -1,7 +1,22 @@
 import { assertServerCount } from '../inputLimit';
 import { isMapping, parseJson, toText } from '../text';
+import { transformChunks } from '../textChunks';
 import { readClashProxies } from './clashList';
 import { importEntry } from './importEntry';
+
+/** Bounds the time and memory of JSON.parse. It lies past every limit of the app. */
+const MAX_VALUE_COUNT = 1_500_000;
+
+/** Each nested value follows a comma or an opening bracket. */
+function* hasTooManyValues(text) {
+  if (text.length <= MAX_VALUE_COUNT) {
+    return false;
+  }
+  const separators = yield* transformChunks(text, chunk =>
+    chunk.replace(/[^,[{]+/g, ''),
+  );
+  return separators.length > MAX_VALUE_COUNT;
+}
 
 function isSip008Server(value) {
   return isMapping(value) && 'server_port' in value && 'method' in value;
@@ -40,6 +55,10 @@ function describeOtherJson(json) {
 
 /** Reads SIP008, and a Clash file written as JSON. Everything is on line 1. */
 export function* readJsonList(text, collector) {
+  if (yield* hasTooManyValues(text)) {
+    collector.addResult(1, { reason: 'too-long' });
+    return;
+  }
   const json = parseJson(text);
   if (Array.isArray(json?.proxies)) {
     yield* readClashProxies(json.proxies, () => 1, collector);

@@ -1,4 +1,5 @@
 import { decodeLongBase64 } from '../../../src/formats/encodings';
+import { parseServerList } from '../../../src/formats/servers';
 import { normalizeLongText } from '../../../src/formats/text';
 import { CHUNK_LENGTH, hasMatchingLine } from '../../../src/formats/textChunks';
 import { runToCompletion } from '../../../src/utils/timeSlicing';
@@ -38,4 +39,12 @@ test('a chunk boundary is not the start of a line', () => {
   const text = `${'x'.repeat(CHUNK_LENGTH)}proxies:\n`;
 
   expect(runToCompletion(hasMatchingLine(text, /^proxies:/m))).toBe(false);
+});
+
+test('JSON with millions of values is skipped without being parsed', () => {
+  const text = `[${'{},'.repeat(1_000_000)}{}]`;
+
+  const { skipped } = runToCompletion(parseServerList(text));
+
+  expect(skipped).toEqual([{ line: 1, reason: 'too-long' }]);
 });
