@@ -1,5 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { AppError, toErrorData } from '../utils/AppError';
+import { yieldToEventLoop } from '../utils/timeSlicing';
 import { saveChange } from './configuration';
 import { downloadText } from './downloadText';
 import {
@@ -70,6 +71,8 @@ function saveCheckedText({ text, parsedConfig }, fields) {
  */
 export function saveRuleText(text, options) {
   return async dispatch => {
+    // The progress bar appears even if the check is cached.
+    await yieldToEventLoop();
     const parsedConfig = await dispatch(checkRuleText(text, options));
     if (parsedConfig.errors.length === 0) {
       await dispatch(
