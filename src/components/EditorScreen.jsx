@@ -21,7 +21,7 @@ export default function EditorScreen({
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   // The field at fault can be scrolled out of view.
   const reportInvalidForm = () =>
-    dispatch(showMessage({ code: 'servers.fixFields' }));
+    dispatch(showMessage({ code: 'common.fixFields' }));
 
   return (
     <Screen

@@ -6,8 +6,8 @@ export default function NoMatches() {
   return (
     <EmptyState
       icon="magnify"
-      message={t('rules.noMatches.message')}
-      title={t('rules.noMatches.title')}
+      message={t('common.noMatches.message')}
+      title={t('common.noMatches.title')}
     />
   );
 }

@@ -48,7 +48,7 @@ export default function TargetList({ value, onSelect }) {
   return (
     <>
       <SearchField
-        label={t('common.searchTargets')}
+        label={t('common.search')}
         onChangeText={setSearchText}
         value={searchText}
       />

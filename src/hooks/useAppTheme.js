@@ -6,6 +6,9 @@ import { BRAND_COLOR, STATUS_COLORS } from '../utils/theme';
 
 const BASE_THEMES = { light: MD3LightTheme, dark: MD3DarkTheme };
 
+/** Paper's grey backdrop would lighten a dark screen. */
+const BACKDROP_COLORS = { light: '#00000052', dark: '#00000099' };
+
 /** Paper's theme in the wallpaper's colours, light or dark as the system is. */
 export default function useAppTheme() {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -14,7 +17,11 @@ export default function useAppTheme() {
   return useMemo(
     () => ({
       ...BASE_THEMES[scheme],
-      colors: { ...theme[scheme], ...STATUS_COLORS[scheme] },
+      colors: {
+        ...theme[scheme],
+        ...STATUS_COLORS[scheme],
+        backdrop: BACKDROP_COLORS[scheme],
+      },
     }),
     [scheme, theme],
   );

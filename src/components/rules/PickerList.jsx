@@ -45,7 +45,7 @@ export default function PickerList({ options, value, onSelect }) {
   return (
     <>
       <SearchField
-        label={t('rules.search')}
+        label={t('common.search')}
         onChangeText={setSearchText}
         value={searchText}
       />

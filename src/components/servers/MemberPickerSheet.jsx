@@ -95,7 +95,7 @@ export default function MemberPickerSheet({
       title={t('servers.groupEditor.chooseMembers')}
       visible>
       <SearchField
-        label={t('common.searchTargets')}
+        label={t('common.search')}
         onChangeText={setSearchText}
         value={searchText}
       />

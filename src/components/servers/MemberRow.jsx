@@ -19,7 +19,7 @@ export default function MemberRow({ member, index, isLast, onMove, onRemove }) {
         {formatNumber(index + 1)}
       </Text>
       <View style={styles.text}>
-        <Text numberOfLines={2} variant="titleSmall">
+        <Text numberOfLines={3} variant="titleSmall">
           {name}
         </Text>
         <Text style={{ color: colors.onSurfaceVariant }} variant="bodySmall">

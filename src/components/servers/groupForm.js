@@ -18,7 +18,7 @@ export function createGroupFormSchema(groupId, storedGroups) {
   return z.object({
     name: z.string().trim().min(1, 'servers.groupEditor.nameRequired'),
     type: z.enum(GROUP_TYPES),
-    testUrl: z.string().trim().refine(isHttpUrl, 'servers.invalidUrl'),
+    testUrl: z.string().trim().refine(isHttpUrl, 'common.invalidUrl'),
     intervalSec: createIntegerSchema(
       10,
       86_400,

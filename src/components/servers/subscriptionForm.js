@@ -19,7 +19,7 @@ export const SUBSCRIPTION_FORM_SCHEMA = z.object({
     .string()
     .trim()
     .transform(extractSubscriptionUrl)
-    .refine(isHttpUrl, 'servers.invalidUrl'),
+    .refine(isHttpUrl, 'common.invalidUrl'),
   name: z.string().trim(),
   intervalHours: z.number().nullable(),
   fetchDirectly: z.boolean(),

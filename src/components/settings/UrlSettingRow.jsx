@@ -37,7 +37,7 @@ export default function UrlSettingRow({ icon, settingKey }) {
         onSave={saveUrl}
         title={title}
         url={url ?? ''}
-        validateUrl={text => isHttpUrl(text) || 'settings.urls.invalid'}
+        validateUrl={text => isHttpUrl(text) || 'common.invalidUrl'}
         visible={isOpen}>
         {url !== defaultUrl && (
           <ActionButton

@@ -21,7 +21,7 @@ import Sheet from '../../Sheet';
 import { createIntervalOptions, DEFAULT_UPDATE_HOURS } from './updateIntervals';
 
 function validateUrl(text) {
-  return isHttpUrl(text.trim()) || 'rules.remote.invalidUrl';
+  return isHttpUrl(text.trim()) || 'common.invalidUrl';
 }
 
 /** It stays mounted while hidden, so that a dismissal loses no typed text. */
