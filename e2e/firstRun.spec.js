@@ -13,6 +13,7 @@ import {
   saveAndOpenServers,
 } from './support/serverActions';
 import { expect, test } from './support/test';
+import { watchAppliedConfig } from './support/watchAppliedConfig';
 
 const PROXIED_HOST = 'example.com';
 const DIRECT_HOST = 'example.net';
@@ -50,10 +51,9 @@ test('a new user imports a link, routes three sites and switches servers', async
 
   async function rerouteSite(host, choice) {
     await getSessionRows(page, host).click();
-    await Promise.all([
-      page.waitForResponse(/setConfig/),
-      getRow(page, choice).click(),
-    ]);
+    const getConfig = await watchAppliedConfig(page);
+    await getRow(page, choice).click();
+    await expect.poll(() => getConfig().then(JSON.stringify)).toContain(host);
   }
 
   await test.step('import and connect', async () => {

@@ -2,10 +2,12 @@ import {
   connectTunnel,
   getButton,
   getConnectSwitch,
+  getRow,
   importFirstServers,
   openTab,
 } from './support/actions';
 import { expect, test } from './support/test';
+import { watchAppliedConfig } from './support/watchAppliedConfig';
 
 test('acceptance 1: a fresh install shows the empty state and a disabled switch', async ({
   page,
@@ -109,9 +111,9 @@ test.describe('while connected', () => {
     daemon,
   }) => {
     await openTab(page, 'Settings');
-    const configResponse = page.waitForResponse(/setConfig/);
-    await page.getByRole('switch', { name: /Always-on/ }).click();
-    await configResponse;
+    const getConfig = await watchAppliedConfig(page);
+    await getRow(page, 'Always-on', 'switch').click();
+    await expect.poll(getConfig).toMatchObject({ alwaysOn: false });
     await openTab(page, 'Home');
 
     await daemon.killEngine();
@@ -166,18 +168,18 @@ test.describe('while connected', () => {
     await expect(notice).toBeHidden();
   });
 
-  for (const [mode, host, expectedCarrier] of [
-    ['Direct', 'example.org', 'direct'],
-    ['Global proxy', 'www.sparkasse.de', 'trojan'],
+  for (const [mode, label, host, expectedCarrier] of [
+    ['direct', 'Direct', 'example.org', 'direct'],
+    ['global', 'Global proxy', 'www.sparkasse.de', 'trojan'],
   ]) {
-    test(`${mode} mode sends ${host} via ${expectedCarrier}`, async ({
+    test(`${label} mode sends ${host} via ${expectedCarrier}`, async ({
       page,
       testbed,
       daemon,
     }) => {
-      const configResponse = page.waitForResponse(/setConfig/);
-      await page.getByRole('radio', { name: mode }).click();
-      await configResponse;
+      const getConfig = await watchAppliedConfig(page);
+      await getRow(page, label, 'radio').click();
+      await expect.poll(getConfig).toMatchObject({ mode });
 
       await daemon.fetchSite(`https://${host}/`);
 

@@ -4,6 +4,7 @@ import {
   expectCarrier,
   getSessionRows,
 } from './support/ruleActions';
+import { openTargetAction } from './support/serverActions';
 import { expect, test } from './support/test';
 
 async function startRule(page, matchTypeLabel) {
@@ -158,6 +159,18 @@ test('an edited rule takes effect', async ({ page, daemon }) => {
   await expectCarrier(daemon, 'example.org', 'direct');
 });
 
+test('deleting a rule with unsaved edits closes its editor', async ({
+  page,
+}) => {
+  await addSiteRule(page, 'example.org', 'Block');
+  await runRuleCommand(page, 'example.org', 'Edit');
+  await getRow(page, 'Direct', 'radio').click();
+
+  await getButton(page, 'Delete').click();
+
+  await expect(page.getByText('No rules of your own yet')).toBeVisible();
+});
+
 test('Undo restores a deleted rule', async ({ page, daemon }) => {
   await addSiteRule(page, 'example.org', 'Direct');
   await runRuleCommand(page, 'example.org', 'Delete');
@@ -219,8 +232,7 @@ test.describe('with Netflix sent to a second server', () => {
 
   test('deleting that server marks the rule', async ({ page, daemon }) => {
     await openTab(page, 'Servers');
-    await page.getByText('trojan', { exact: true }).click({ delay: 1000 });
-    await getRow(page, 'Delete').click();
+    await openTargetAction(page, 'trojan', 'Delete');
     await getButton(page, 'Delete').click();
     await openTab(page, 'Rules');
     await expect(page.getByTestId('rule-row')).toContainText(

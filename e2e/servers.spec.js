@@ -74,9 +74,16 @@ test('Test all streams results without moving rows, and can be stopped', async (
 }) => {
   await testbed.setServerFault('trojan', 'silent');
   // On a slow machine, the 5 s timeout would end the run before the assertions.
-  await page.route(/\/call\/testLatencies/, route => {
-    const [serverIds, testUrl] = route.request().postDataJSON();
-    return route.continue({ postData: [serverIds, testUrl, 60_000] });
+  await page.evaluate(() => {
+    const sendRequest = window.fetch;
+    window.fetch = async (url, options) => {
+      if (!String(url).includes('/call/testLatencies')) {
+        return sendRequest(url, options);
+      }
+      const [serverIds, testUrl] = await new Response(options.body).json();
+      const body = JSON.stringify([serverIds, testUrl, 60_000]);
+      return sendRequest(url, { ...options, body });
+    };
   });
   await getButton(page, 'Sort by latency').click();
 
@@ -111,6 +118,21 @@ test('a shared link imports as the same server', async ({ page }) => {
 
   await expect(
     page.getByText('You already have this, as “vmess”.'),
+  ).toBeVisible();
+});
+
+test('a failure inside a sheet is reported over that sheet', async ({
+  page,
+}) => {
+  await page.evaluate(() => {
+    navigator.clipboard.writeText = () => Promise.reject(new Error('Denied'));
+  });
+  await openTargetAction(page, 'vmess', 'Share');
+
+  await getButton(page, 'Send link').click();
+
+  await expect(
+    page.getByRole('dialog').getByTestId('message-bar'),
   ).toBeVisible();
 });
 

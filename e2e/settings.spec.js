@@ -2,24 +2,17 @@ import {
   connectTunnel,
   getButton,
   getClipboardText,
+  getRow,
   importFirstServers,
   openLink,
   openTab,
 } from './support/actions';
 import { expect, test } from './support/test';
+import { watchAppliedConfig } from './support/watchAppliedConfig';
 
 async function openSetting(page, name) {
   await openTab(page, 'Settings');
   await page.getByRole('button', { name }).click();
-}
-
-/** Taps `control` and returns the config that the app then sends to the core. */
-async function getConfigAfterTap(page, control) {
-  const [request] = await Promise.all([
-    page.waitForRequest(/setConfig/),
-    control.click(),
-  ]);
-  return request.postDataJSON()[0];
 }
 
 test('a ticked app is excluded from the VPN', async ({ page, daemon }) => {
@@ -27,20 +20,23 @@ test('a ticked app is excluded from the VPN', async ({ page, daemon }) => {
   await openSetting(page, /^Apps/);
   await page.getByRole('searchbox').fill(app.packageName);
 
-  const config = await getConfigAfterTap(page, page.getByRole('checkbox'));
+  const getConfig = await watchAppliedConfig(page);
 
-  expect(config.excludedApps).toEqual([app.packageName]);
+  await getRow(page, app.label, 'checkbox').click();
+
+  await expect
+    .poll(getConfig)
+    .toMatchObject({ excludedApps: [app.packageName] });
 });
 
 test('the automation switch reaches the tunnel', async ({ page }) => {
   await openLink(page, 'wayfork://automation');
 
-  const config = await getConfigAfterTap(
-    page,
-    page.getByRole('switch', { name: /Allow other apps/ }),
-  );
+  const getConfig = await watchAppliedConfig(page);
 
-  expect(config.automationEnabled).toBe(true);
+  await getRow(page, 'Allow other apps', 'switch').click();
+
+  await expect.poll(getConfig).toMatchObject({ automationEnabled: true });
 });
 
 test('an invalid probe URL is refused at the field', async ({ page }) => {

@@ -7,8 +7,6 @@ import {
   setClipboardText,
 } from './actions';
 
-const LONG_PRESS_MS = 900;
-
 /** A server's or group's row on the Servers tab. */
 export function getTargetRow(page, name) {
   return getRow(page, name, 'radio');
@@ -27,7 +25,10 @@ export async function openAddAction(page, label) {
 
 /** Chooses an entry of the sheet that a long press on a row opens. */
 export async function openTargetAction(page, name, label) {
-  await getTargetRow(page, name).click({ delay: LONG_PRESS_MS });
+  await getTargetRow(page, name).hover();
+  await page.mouse.down();
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.up();
   await getButton(page.getByRole('dialog'), label).click();
 }
 
