@@ -194,11 +194,18 @@ test.describe('with two overlapping rules', () => {
   });
 
   test('dragging changes which one wins', async ({ page, daemon }) => {
-    await page.setViewportSize({ width: 390, height: 1200 });
+    // Unlike Android, the browser reports a row's layout only when its size
+    // changes, so a new width makes the list measure the row that moved down.
+    await page.setViewportSize({ width: 400, height: 1200 });
     const handle = page.getByTestId('rule-drag-handle').last();
     await handle.hover();
     const { x, y, width, height } = await handle.boundingBox();
+
     await page.mouse.down();
+    // A row grows once its drag has started.
+    await expect
+      .poll(async () => (await handle.boundingBox()).height)
+      .toBeGreaterThan(height);
     await page.mouse.move(x + width / 2, y - height * 0.7, { steps: 40 });
     await page.mouse.up();
     await expectCarrier(daemon, 'www.example.org', 'direct');
