@@ -4,7 +4,7 @@ import ActionButton from '../ActionButton';
 import IconAction from '../IconAction';
 
 /** The narrowest header that fits the label in every language, at a font scale of 1. */
-const MIN_WIDTH_FOR_LABEL = 360;
+const MIN_WIDTH_FOR_LABEL = 375;
 
 export default function TestAllButton({ isTesting, onPress }) {
   const { t } = useTranslation();
