@@ -4,6 +4,9 @@ import { createApp } from '../../src/App';
 import { createTestDevice, createTestStore } from '../support/createTestStore';
 import { addGroup, addServers } from '../support/serverFixtures';
 
+// Fake timers would expire a query while sql.js compiles its WebAssembly.
+beforeAll(() => createTestDevice().openDatabase());
+
 beforeEach(() => {
   // A real timer could update a component outside act().
   jest.useFakeTimers();
