@@ -27,6 +27,9 @@ function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+// Fake timers would expire a query while sql.js compiles its WebAssembly.
+beforeAll(() => createTestDevice().openDatabase());
+
 beforeEach(async () => {
   AppState.currentState = 'active';
   device = createTestDevice();
