@@ -194,9 +194,6 @@ test.describe('with two overlapping rules', () => {
   });
 
   test('dragging changes which one wins', async ({ page, daemon }) => {
-    // Unlike Android, the browser reports a row's layout only when its size
-    // changes, so a new width makes the list measure the row that moved down.
-    await page.setViewportSize({ width: 400, height: 1200 });
     const handle = page.getByTestId('rule-drag-handle').last();
     await handle.hover();
     const { x, y, width, height } = await handle.boundingBox();

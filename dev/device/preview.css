@@ -7,6 +7,14 @@
   visibility: hidden;
 }
 
+/*
+ * Android calls onLayout when a view moves, and the browser only when it is
+ * resized. Dragging needs each row's offset, so a row's width follows its index.
+ */
+:has(> [data-testid='rule-row']) {
+  margin-right: calc(sibling-index() * 0.05px);
+}
+
 /* Android draws no focus ring inside a text field. */
 input,
 textarea {
@@ -27,11 +35,10 @@ textarea {
 }
 
 /*
- * Paper positions field labels and button icons with left and right, which
- * only Android swaps, so the browser keeps both left to right.
+ * Paper positions field labels with left and right, which only Android swaps,
+ * so the browser keeps fields left to right.
  */
-[dir='rtl'] :has(> [data-testid='text-input-outline']),
-[dir='rtl'] :has(> [data-testid='button-icon-container']) {
+[dir='rtl'] :has(> [data-testid='text-input-outline']) {
   direction: ltr;
 }
 

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import AddServerButtons from '../components/AddServerButtons';
 import EmptyScreen from '../components/EmptyScreen';
+import IconAction from '../components/IconAction';
+import MainFab from '../components/MainFab';
 import Screen from '../components/Screen';
-import AddButton from '../components/servers/AddButton';
+import AddSheet from '../components/servers/AddSheet';
 import ServerList from '../components/servers/ServerList';
 import ServerToolbar from '../components/servers/ServerToolbar';
 import TestAllButton from '../components/servers/TestAllButton';
@@ -29,6 +31,7 @@ export default function ServersScreen() {
   const isRefreshing = useSelector(selectIsAnyRefreshing);
   const isTesting = useSelector(selectIsTesting);
   const testProgress = useSelector(selectTestProgress);
+  const [isAdding, setIsAdding] = useState(false);
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText.trim());
   const matchingSections = useMemo(
@@ -49,7 +52,11 @@ export default function ServersScreen() {
           {hasServers && (
             <TestAllButton isTesting={isTesting} onPress={toggleTest} />
           )}
-          <AddButton canAddGroup={hasServers} />
+          <IconAction
+            icon="plus"
+            label={t('common.add')}
+            onPress={() => setIsAdding(true)}
+          />
         </>
       }
       isLoading={isTesting || isRefreshing}
@@ -70,8 +77,17 @@ export default function ServersScreen() {
             searchText={searchText}
           />
           <ServerList query={query} sections={matchingSections} />
+          <MainFab
+            label={t('servers.add.servers')}
+            onPress={() => setIsAdding(true)}
+          />
         </>
       )}
+      <AddSheet
+        canAddGroup={hasServers}
+        onDismiss={() => setIsAdding(false)}
+        visible={isAdding}
+      />
     </Screen>
   );
 }

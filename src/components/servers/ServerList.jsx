@@ -81,6 +81,7 @@ function ServerList({ sections, query }) {
   return (
     <>
       <CardList
+        hasFab
         ref={listRef}
         data={items}
         getItemType={getItemKind}

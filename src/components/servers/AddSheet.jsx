@@ -1,9 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { SPACING } from '../../utils/theme';
-import IconAction from '../IconAction';
 import OptionSheet from '../OptionSheet';
 
 const ADD_ACTIONS = {
@@ -19,11 +15,9 @@ const ADD_ACTIONS = {
   group: { icon: 'layers-outline', route: 'GroupEditor', tone: 'tertiary' },
 };
 
-/** The header's Add button and its sheet. */
-export default function AddButton({ canAddGroup }) {
+export default function AddSheet({ canAddGroup, ...sheetProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
   const options = Object.entries(ADD_ACTIONS)
     .filter(([value]) => value !== 'group' || canAddGroup)
     .map(([value, { icon, tone }]) => ({
@@ -39,26 +33,11 @@ export default function AddButton({ canAddGroup }) {
   }
 
   return (
-    <>
-      <IconAction
-        icon="plus"
-        label={t('common.add')}
-        mode="contained"
-        onPress={() => setIsOpen(true)}
-        selected
-        style={styles.button}
-      />
-      <OptionSheet
-        onDismiss={() => setIsOpen(false)}
-        onSelect={openScreen}
-        options={options}
-        title={t('servers.add.title')}
-        visible={isOpen}
-      />
-    </>
+    <OptionSheet
+      onSelect={openScreen}
+      options={options}
+      title={t('servers.add.title')}
+      {...sheetProps}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { marginEnd: SPACING.small },
-});
