@@ -1,10 +1,9 @@
 // Each scenario runs the real store in its own process, which has a phone's heap
 // and is many times faster than Jest's sandbox.
-import { execFile } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
+import { spawnScenario } from '../../../bench/limits/spawnScenario';
 import {
   MAX_BACKUP_MEGABYTES,
   MAX_GROUP_DEPTH,
@@ -13,7 +12,6 @@ import {
   MAX_SERVER_COUNT,
 } from '../../../src/utils/limits';
 
-const HEAP_MEGABYTES = 512;
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 const LARGEST_LIST = {
   serverCount: MAX_SERVER_COUNT,
@@ -21,7 +19,6 @@ const LARGEST_LIST = {
 };
 const OVERSIZED_LIST = { serverCount: 1, byteCount: MAX_INPUT_BYTES + 1 };
 
-const timingLines = [];
 let temporaryDirectory;
 
 jest.setTimeout(300_000);
@@ -34,19 +31,10 @@ beforeAll(() => {
 
 afterAll(() => {
   fs.rmSync(temporaryDirectory, { recursive: true });
-  console.info(timingLines.join('\n'));
 });
 
 async function runScenario(name, options) {
-  const { stdout } = await promisify(execFile)(process.execPath, [
-    `--max-old-space-size=${HEAP_MEGABYTES}`,
-    'scripts/run.mjs',
-    'test/unit/limits/runScenario.js',
-    name,
-    JSON.stringify(options),
-  ]);
-  const { outcome, durationMs } = JSON.parse(stdout);
-  timingLines.push(`${String(durationMs).padStart(6)} ms  ${name}: ${outcome}`);
+  const { outcome } = await spawnScenario(name, options);
   return outcome;
 }
 
