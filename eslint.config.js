@@ -70,6 +70,20 @@ module.exports = [
     languageOptions: { globals: globals.browser },
   },
   { files: ['test/**/*.{js,jsx}'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['src/**/*.{js,jsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.name=/^(useDeferredValue|useTransition|startTransition)$/]',
+          message:
+            'An interrupted render breaks FlashList. Use useNextFrameValue.',
+        },
+      ],
+    },
+  },
   restrictImports(['src/**/*.{js,jsx}'], []),
   restrictImports(['src/{components,hooks}/**/*.{js,jsx}'], APP),
   restrictImports(['src/store/**/*.js'], UI),

@@ -145,6 +145,40 @@ test.describe('while connected', () => {
       .toEqual(['two.example.org', 'one.example.org']);
   });
 
+  test('filter changes that overtake rendering do not crash the list', async ({
+    page,
+    daemon,
+  }) => {
+    test.slow();
+    for (const host of ['one.example.org', 'printer.lan', 'two.example.org']) {
+      await daemon.fetchSite(`http://${host}/`);
+    }
+    await expect(getSessionRows(page, 'two.example.org')).toBeVisible();
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+    await page.getByRole('searchbox', { name: 'Search hosts' }).focus();
+    const chips = {
+      direct: await getRow(page, 'Direct', 'radio').elementHandle(),
+      all: await getRow(page, 'All', 'radio').elementHandle(),
+    };
+
+    // Playwright's own actions wait for each render, so these run in the page.
+    await page.evaluate(async ({ direct, all }) => {
+      const actions = [
+        () => direct.click(),
+        () => all.click(),
+        () => document.execCommand('insertText', false, 'x'),
+        () => document.execCommand('delete'),
+      ];
+      for (let index = 0; index < 240; index++) {
+        actions[index % actions.length]();
+        await new Promise(resolve => setTimeout(resolve, (index % 9) ** 2));
+      }
+    }, chips);
+
+    await expect.poll(() => readVisibleHosts(page)).toHaveLength(3);
+  });
+
   test('a failed connection says why', async ({ page, daemon, testbed }) => {
     await testbed.setServerFault('shadowsocks', 'stopped');
     await expect(daemon.fetchSite('https://example.org/')).rejects.toThrow();

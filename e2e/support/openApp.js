@@ -3,12 +3,18 @@ const LOCAL_URL_PATTERN =
 
 /**
  * Opens the app in `page`, connected to `daemon`.
- * @returns {Promise<string[]>} a list that collects uncaught errors and
+ * @returns {Promise<string[]>} a list that collects thrown errors and
  *   requests to any address but loopback
  */
 export async function openApp(page, { daemon, testbed }) {
   const problems = [];
   page.on('pageerror', error => problems.push(error.stack ?? error.message));
+  // React logs an error that the error boundary caught instead of rethrowing it.
+  page.on('console', message => {
+    if (message.type() === 'error' && /^\w*Error: /.test(message.text())) {
+      problems.push(message.text());
+    }
+  });
   page.context().on('request', request => {
     if (!LOCAL_URL_PATTERN.test(request.url())) {
       problems.push(`Request outside the testbed: ${request.url()}`);

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { FAB_CLEARANCE, SPACING } from '../utils/theme';
+import CardCell from './CardCell';
 
 // Anchoring would scroll a row that is inserted at the top out of view.
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -22,6 +23,7 @@ export default function CardList({ hasFab = false, ...listProps }) {
   );
   return (
     <FlashList
+      CellRendererComponent={CardCell}
       contentContainerStyle={[styles.content, { paddingBottom }]}
       ItemSeparatorComponent={CardSeparator}
       keyboardDismissMode="on-drag"

@@ -1,6 +1,7 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import useNextFrameValue from '../hooks/useNextFrameValue';
 import useScrollReset from '../hooks/useScrollReset';
 import { selectGroups, selectServers } from '../store/selectors';
 import CardList from './CardList';
@@ -19,7 +20,7 @@ export default function TargetList({ value, onSelect }) {
   const groups = useSelector(selectGroups);
   const [searchText, setSearchText] = useState('');
   const listRef = useScrollReset(searchText);
-  const query = useDeferredValue(searchText.trim().toLowerCase());
+  const query = useNextFrameValue(searchText.trim().toLowerCase());
   const targets = useMemo(
     () => [
       SELECTED_TARGET,

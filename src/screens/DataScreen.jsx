@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -13,6 +13,7 @@ import IconAction from '../components/IconAction';
 import NoticeCard from '../components/NoticeCard';
 import Screen from '../components/Screen';
 import useAppLabels from '../hooks/useAppLabels';
+import useNextFrameValue from '../hooks/useNextFrameValue';
 import usePolling from '../hooks/usePolling';
 import useRunThunk from '../hooks/useRunThunk';
 import {
@@ -33,7 +34,7 @@ export default function DataScreen() {
   const isLoaded = useSelector(selectAreSessionsLoaded);
   const hasSessions = useSelector(state => selectSessions(state).length > 0);
   const [filter, setFilter] = useState(NO_FILTER);
-  const deferredFilter = useDeferredValue(filter);
+  const deferredFilter = useNextFrameValue(filter);
   const [isPaused, setIsPaused] = useState(false);
   const [hasPollFailed, setHasPollFailed] = useState(false);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);

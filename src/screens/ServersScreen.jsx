@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import AddServerButtons from '../components/AddServerButtons';
@@ -11,6 +11,7 @@ import ServerList from '../components/servers/ServerList';
 import ServerToolbar from '../components/servers/ServerToolbar';
 import TestAllButton from '../components/servers/TestAllButton';
 import useSortedSections from '../components/servers/useSortedSections';
+import useNextFrameValue from '../hooks/useNextFrameValue';
 import useRunThunk from '../hooks/useRunThunk';
 import {
   cancelLatencyTest,
@@ -33,7 +34,7 @@ export default function ServersScreen() {
   const testProgress = useSelector(selectTestProgress);
   const [isAdding, setIsAdding] = useState(false);
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText.trim());
+  const query = useNextFrameValue(searchText.trim());
   const matchingSections = useMemo(
     () => filterSections(sections, query),
     [query, sections],

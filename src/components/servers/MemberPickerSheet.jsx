@@ -1,7 +1,8 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import useNextFrameValue from '../../hooks/useNextFrameValue';
 import useScrollReset from '../../hooks/useScrollReset';
 import {
   filterSections,
@@ -38,7 +39,7 @@ export default function MemberPickerSheet({
   const { t } = useTranslation();
   const sections = useSelector(selectSections);
   const [searchText, setSearchText] = useState('');
-  const query = useDeferredValue(searchText.trim());
+  const query = useNextFrameValue(searchText.trim());
   const listRef = useScrollReset(query);
   const checkedIds = useMemo(() => new Set(memberIds), [memberIds]);
   const items = useMemo(

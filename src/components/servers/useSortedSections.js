@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
+import useNextFrameValue from '../../hooks/useNextFrameValue';
 import useSetting from '../../hooks/useSetting';
 import { selectIsTesting } from '../../store/latencyTests';
 import { selectSections, sortSectionsByLatency } from '../../store/serverList';
@@ -26,7 +27,7 @@ export default function useSortedSections() {
   );
 
   // The sort button changes before the rows do.
-  const sortLatencies = useDeferredValue(isSorted ? latencies : null);
+  const sortLatencies = useNextFrameValue(isSorted ? latencies : null);
   return useMemo(
     () =>
       sortLatencies ? sortSectionsByLatency(sections, sortLatencies) : sections,

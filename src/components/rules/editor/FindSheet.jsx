@@ -1,5 +1,6 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useNextFrameValue from '../../../hooks/useNextFrameValue';
 import useScrollReset from '../../../hooks/useScrollReset';
 import { joinPages } from '../../../utils/pagedText';
 import CardList from '../../CardList';
@@ -34,7 +35,7 @@ export default function FindSheet({ pagedText, onSelectLine, onDismiss }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const listRef = useScrollReset(searchText);
-  const query = useDeferredValue(searchText.trim().toLowerCase());
+  const query = useNextFrameValue(searchText.trim().toLowerCase());
   const lineTexts = useMemo(
     () => joinPages(pagedText).split('\n'),
     [pagedText],
