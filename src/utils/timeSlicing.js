@@ -1,5 +1,5 @@
 import {
-  unstable_LowPriority as LOW_PRIORITY,
+  unstable_NormalPriority as NORMAL_PRIORITY,
   unstable_scheduleCallback as scheduleCallback,
 } from 'scheduler';
 
@@ -47,7 +47,8 @@ export function runToCompletion(steps) {
 /**
  * Resolves after pending taps and renders. It uses React's scheduler, because on
  * Android a timer waits for the next frame, and stops while the app is hidden.
+ * At a lower priority, a stream of renders would starve the work for seconds.
  */
 export function yieldToEventLoop() {
-  return new Promise(resolve => scheduleCallback(LOW_PRIORITY, resolve));
+  return new Promise(resolve => scheduleCallback(NORMAL_PRIORITY, resolve));
 }
