@@ -1,13 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import useNextFrameValue from '../hooks/useNextFrameValue';
-import useScrollReset from '../hooks/useScrollReset';
 import { selectGroups, selectServers } from '../store/selectors';
-import CardList from './CardList';
 import ChoiceRow from './ChoiceRow';
 import Panel from './Panel';
-import SearchField from './SearchField';
+import SearchableList from './SearchableList';
 import TargetAvatar from './TargetAvatar';
 import { describeTarget, getTargetTitle } from './targetLabels';
 
@@ -18,17 +15,14 @@ export default function TargetList({ value, onSelect }) {
   const { t } = useTranslation();
   const servers = useSelector(selectServers);
   const groups = useSelector(selectGroups);
-  const [searchText, setSearchText] = useState('');
-  const listRef = useScrollReset(searchText);
-  const query = useNextFrameValue(searchText.trim().toLowerCase());
-  const targets = useMemo(
-    () => [
+  const findTargets = useCallback(
+    query => [
       SELECTED_TARGET,
       ...groups
         .concat(servers)
         .filter(({ name }) => name.toLowerCase().includes(query)),
     ],
-    [groups, query, servers],
+    [groups, servers],
   );
 
   function getRowProps(target) {
@@ -47,27 +41,19 @@ export default function TargetList({ value, onSelect }) {
   }
 
   return (
-    <>
-      <SearchField
-        label={t('common.search')}
-        onChangeText={setSearchText}
-        value={searchText}
-      />
-      <CardList
-        ref={listRef}
-        data={targets}
-        keyExtractor={target => String(target.id)}
-        renderItem={({ item: target }) => (
-          <Panel>
-            <ChoiceRow
-              isChecked={target.id === value}
-              onPress={() => onSelect(target.id)}
-              titleLines={2}
-              {...getRowProps(target)}
-            />
-          </Panel>
-        )}
-      />
-    </>
+    <SearchableList
+      findItems={findTargets}
+      keyExtractor={target => String(target.id)}
+      renderItem={({ item: target }) => (
+        <Panel>
+          <ChoiceRow
+            isChecked={target.id === value}
+            onPress={() => onSelect(target.id)}
+            titleLines={2}
+            {...getRowProps(target)}
+          />
+        </Panel>
+      )}
+    />
   );
 }

@@ -1,18 +1,16 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import ActionButton from '../components/ActionButton';
-import CardList from '../components/CardList';
 import ChoiceRow from '../components/ChoiceRow';
 import EmptyState from '../components/EmptyState';
 import NoMatches from '../components/NoMatches';
 import NoticeCard from '../components/NoticeCard';
 import Panel from '../components/Panel';
 import Screen from '../components/Screen';
-import SearchField from '../components/SearchField';
+import SearchableList from '../components/SearchableList';
 import SquareAvatar from '../components/SquareAvatar';
 import useInstalledApps from '../hooks/useInstalledApps';
-import useScrollReset from '../hooks/useScrollReset';
 import useSetting from '../hooks/useSetting';
 import { SPACING } from '../utils/theme';
 
@@ -22,18 +20,15 @@ export default function AppsScreen() {
   const [excludedApps, setExcludedApps] = useSetting('excludedApps');
   // Rows keep their positions while the user ticks them.
   const [initiallyExcluded] = useState(() => new Set(excludedApps));
-  const [searchText, setSearchText] = useState('');
-  const listRef = useScrollReset(searchText);
 
-  const visibleApps = useMemo(() => {
-    const query = searchText.trim().toLowerCase();
+  function findApps(query) {
     const getRank = app => (initiallyExcluded.has(app.packageName) ? 0 : 1);
     return apps
       .filter(app =>
         `${app.label} ${app.packageName}`.toLowerCase().includes(query),
       )
       .sort((first, second) => getRank(first) - getRank(second));
-  }, [apps, initiallyExcluded, searchText]);
+  }
 
   function renderApp({ item: { label, packageName } }) {
     const isExcluded = excludedApps.includes(packageName);
@@ -78,14 +73,8 @@ export default function AppsScreen() {
 
   return (
     <Screen isLoading={status === 'loading'} title={t('settings.apps.title')}>
-      <SearchField
-        label={t('settings.apps.search')}
-        onChangeText={setSearchText}
-        value={searchText}
-      />
-      <CardList
-        ref={listRef}
-        data={visibleApps}
+      <SearchableList
+        findItems={findApps}
         keyExtractor={app => app.packageName}
         ListEmptyComponent={emptyStates[status]}
         ListHeaderComponent={
@@ -95,6 +84,7 @@ export default function AppsScreen() {
           />
         }
         renderItem={renderApp}
+        searchLabel={t('settings.apps.search')}
       />
     </Screen>
   );

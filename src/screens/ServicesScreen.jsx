@@ -1,27 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import CardList from '../components/CardList';
-import NoMatches from '../components/NoMatches';
 import Panel from '../components/Panel';
 import Row from '../components/Row';
 import OutcomeChip from '../components/rules/OutcomeChip';
 import { getListName } from '../components/rules/pickerOptions';
 import ServiceSheet from '../components/rules/ServiceSheet';
 import Screen from '../components/Screen';
-import SearchField from '../components/SearchField';
+import SearchableList from '../components/SearchableList';
 import SectionTitle from '../components/SectionTitle';
 import {
   isBundledListId,
   SERVICE_CATEGORIES,
   SERVICES,
 } from '../formats/bundledLists';
-import useScrollReset from '../hooks/useScrollReset';
 import { selectRules } from '../store/selectors';
 
 /** @returns the matching services, each category led by a heading and its own list */
-function listServiceItems(t, searchText) {
-  const query = searchText.trim().toLowerCase();
+function listServiceItems(t, query) {
   return SERVICE_CATEGORIES.flatMap(category => {
     const categoryList = {
       id: category,
@@ -44,8 +40,6 @@ function listServiceItems(t, searchText) {
 export default function ServicesScreen() {
   const { t } = useTranslation();
   const rules = useSelector(selectRules);
-  const [searchText, setSearchText] = useState('');
-  const listRef = useScrollReset(searchText);
   const [openedService, setOpenedService] = useState(null);
 
   function findServiceRule(service) {
@@ -76,18 +70,12 @@ export default function ServicesScreen() {
 
   return (
     <Screen title={t('rules.services.title')}>
-      <SearchField
-        label={t('rules.services.search')}
-        onChangeText={setSearchText}
-        value={searchText}
-      />
-      <CardList
-        ref={listRef}
-        data={listServiceItems(t, searchText)}
+      <SearchableList
+        findItems={query => listServiceItems(t, query)}
         getItemType={item => (item.isHeading ? 'heading' : 'service')}
         keyExtractor={item => item.id}
-        ListEmptyComponent={NoMatches}
         renderItem={renderItem}
+        searchLabel={t('rules.services.search')}
       />
       {openedService && (
         <ServiceSheet

@@ -1,11 +1,6 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import useScrollReset from '../../hooks/useScrollReset';
-import CardList from '../CardList';
 import ChoiceRow from '../ChoiceRow';
-import NoMatches from '../NoMatches';
 import Panel from '../Panel';
-import SearchField from '../SearchField';
+import SearchableList from '../SearchableList';
 import SquareAvatar from '../SquareAvatar';
 
 /**
@@ -14,13 +9,11 @@ import SquareAvatar from '../SquareAvatar';
  * @param {{value: ?string, label: string, description?: string, icon?: string, emoji?: string}[]} props.options
  */
 export default function PickerList({ options, value, onSelect }) {
-  const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const listRef = useScrollReset(searchText);
-  const query = searchText.trim().toLowerCase();
-  const matches = options.filter(option =>
-    `${option.label}\n${option.value ?? ''}`.toLowerCase().includes(query),
-  );
+  function findOptions(query) {
+    return options.filter(option =>
+      `${option.label}\n${option.value ?? ''}`.toLowerCase().includes(query),
+    );
+  }
 
   function renderOption({ item: option }) {
     return (
@@ -43,19 +36,10 @@ export default function PickerList({ options, value, onSelect }) {
   }
 
   return (
-    <>
-      <SearchField
-        label={t('common.search')}
-        onChangeText={setSearchText}
-        value={searchText}
-      />
-      <CardList
-        ref={listRef}
-        data={matches}
-        keyExtractor={option => String(option.value)}
-        ListEmptyComponent={NoMatches}
-        renderItem={renderOption}
-      />
-    </>
+    <SearchableList
+      findItems={findOptions}
+      keyExtractor={option => String(option.value)}
+      renderItem={renderOption}
+    />
   );
 }

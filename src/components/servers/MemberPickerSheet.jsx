@@ -1,9 +1,7 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import useNextFrameValue from '../../hooks/useNextFrameValue';
-import useScrollReset from '../../hooks/useScrollReset';
 import {
   filterSections,
   flattenSections,
@@ -13,11 +11,9 @@ import {
 } from '../../store/serverList';
 import { SPACING } from '../../utils/theme';
 import ActionButton from '../ActionButton';
-import CardList from '../CardList';
 import ChoiceRow from '../ChoiceRow';
-import NoMatches from '../NoMatches';
 import Panel from '../Panel';
-import SearchField from '../SearchField';
+import SearchableList from '../SearchableList';
 import Sheet from '../Sheet';
 import TargetAvatar from '../TargetAvatar';
 import {
@@ -38,13 +34,11 @@ export default function MemberPickerSheet({
 }) {
   const { t } = useTranslation();
   const sections = useSelector(selectSections);
-  const [searchText, setSearchText] = useState('');
-  const query = useNextFrameValue(searchText.trim());
-  const listRef = useScrollReset(query);
   const checkedIds = useMemo(() => new Set(memberIds), [memberIds]);
-  const items = useMemo(
-    () => flattenSections(filterSections(omitGroup(sections, groupId), query)),
-    [groupId, query, sections],
+  const findItems = useCallback(
+    query =>
+      flattenSections(filterSections(omitGroup(sections, groupId), query)),
+    [groupId, sections],
   );
 
   function getCheckboxProps(targets) {
@@ -62,7 +56,7 @@ export default function MemberPickerSheet({
     };
   }
 
-  function renderItem({ item }) {
+  function renderItem({ item, extraData: query }) {
     if (item.targets) {
       return (
         <ChoiceRow
@@ -95,17 +89,10 @@ export default function MemberPickerSheet({
       onDismiss={onDismiss}
       title={t('servers.groupEditor.chooseMembers')}
       visible>
-      <SearchField
-        label={t('common.search')}
-        onChangeText={setSearchText}
-        value={searchText}
-      />
-      <CardList
-        ref={listRef}
-        data={items}
+      <SearchableList
+        findItems={findItems}
         getItemType={getItemKind}
         keyExtractor={item => item.id}
-        ListEmptyComponent={NoMatches}
         renderItem={renderItem}
       />
       <ActionButton

@@ -1,13 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import useNextFrameValue from '../../../hooks/useNextFrameValue';
-import useScrollReset from '../../../hooks/useScrollReset';
 import { joinPages } from '../../../utils/pagedText';
-import CardList from '../../CardList';
 import NavigationRow from '../../NavigationRow';
-import NoMatches from '../../NoMatches';
 import Panel from '../../Panel';
-import SearchField from '../../SearchField';
+import SearchableList from '../../SearchableList';
 import Sheet from '../../Sheet';
 
 const MAX_MATCH_COUNT = 500;
@@ -33,16 +29,13 @@ function findLines(lineTexts, query) {
 /** Finds a line in the whole text, by its number or its content. */
 export default function FindSheet({ pagedText, onSelectLine, onDismiss }) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const listRef = useScrollReset(searchText);
-  const query = useNextFrameValue(searchText.trim().toLowerCase());
   const lineTexts = useMemo(
     () => joinPages(pagedText).split('\n'),
     [pagedText],
   );
-  const lines = useMemo(
-    () => (query ? findLines(lineTexts, query) : []),
-    [lineTexts, query],
+  const findMatchingLines = useCallback(
+    query => (query ? findLines(lineTexts, query) : []),
+    [lineTexts],
   );
 
   function renderLine({ item: line }) {
@@ -64,17 +57,11 @@ export default function FindSheet({ pagedText, onSelectLine, onDismiss }) {
       onDismiss={onDismiss}
       title={t('rules.text.find')}
       visible>
-      <SearchField
-        label={t('rules.text.findField')}
-        onChangeText={setSearchText}
-        value={searchText}
-      />
-      <CardList
-        ref={listRef}
-        data={lines}
+      <SearchableList
+        findItems={findMatchingLines}
         keyExtractor={String}
-        ListEmptyComponent={query ? NoMatches : null}
         renderItem={renderLine}
+        searchLabel={t('rules.text.findField')}
       />
     </Sheet>
   );
