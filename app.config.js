@@ -1,6 +1,7 @@
 const semver = require('semver');
 const { version } = require('./package.json');
 const { ARCHITECTURES, MIN_SDK_VERSION } = require('./scripts/android/targets');
+const IMPORT_LINK_SCHEMES = require('./src/formats/importLinkSchemes.json');
 
 const BRAND_COLOR = '#0F6583';
 
@@ -19,22 +20,6 @@ const SHARE_LINK_SCHEMES = [
   'socks5h',
 ];
 
-const OTHER_CLIENT_SCHEMES = [
-  'clash',
-  'clashmeta',
-  'stash',
-  'flclash',
-  'sing-box',
-  'v2rayng',
-  'surge',
-  'loon',
-  'sub',
-  'shadowrocket',
-  'hiddify',
-  'streisand',
-  'happ',
-];
-
 const { major, minor, patch } = semver.parse(version);
 
 module.exports = {
@@ -43,7 +28,7 @@ module.exports = {
   version,
   platforms: ['android'],
   icon: './src/assets/icon.png',
-  scheme: ['wayfork', ...SHARE_LINK_SCHEMES, ...OTHER_CLIENT_SCHEMES],
+  scheme: [...IMPORT_LINK_SCHEMES, ...SHARE_LINK_SCHEMES],
   userInterfaceStyle: 'automatic',
   primaryColor: BRAND_COLOR,
   android: {

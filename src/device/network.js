@@ -9,15 +9,5 @@ export function createNetworkAdapter(tunnel) {
       const { status } = await tunnel.getState();
       return status.online;
     },
-    subscribe(listener) {
-      let wasOnline = null;
-      const subscription = tunnel.addListener('status', ({ online }) => {
-        if (online !== wasOnline) {
-          wasOnline = online;
-          listener(online);
-        }
-      });
-      return () => subscription.remove();
-    },
   };
 }

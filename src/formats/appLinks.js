@@ -1,4 +1,4 @@
-import { IMPORT_LINK_SCHEMES } from './importLinks';
+import IMPORT_LINK_SCHEMES from './importLinkSchemes.json';
 import { SHARE_LINK_SCHEMES } from './protocols';
 
 /** @type {import('../types/tunnel').ControlCommand[]} */

@@ -2,23 +2,6 @@
 import { decodeBase64, decodePercent, parseQuery } from './encodings';
 import { splitOnce } from './text';
 
-export const IMPORT_LINK_SCHEMES = [
-  'wayfork',
-  'clash',
-  'clashmeta',
-  'stash',
-  'flclash',
-  'sing-box',
-  'v2rayng',
-  'surge',
-  'loon',
-  'sub',
-  'shadowrocket',
-  'hiddify',
-  'streisand',
-  'happ',
-];
-
 const WEB_URL = /^https?:\/\/[^\s/?#]\S*$/i;
 const URL_PARAMETER = /[?&](?:amp;)?(?:url|nodelist|sub)=/i;
 const NAME_PARAMETER = /&(?:amp;)?name=/i;
@@ -70,7 +53,7 @@ function readTarget(scheme, target) {
 }
 
 /**
- * @param {string} scheme - one of IMPORT_LINK_SCHEMES
+ * @param {string} scheme - one of importLinkSchemes.json
  * @param {string} body - what follows `://`
  * @returns {{url: string, name: ?string}} `url` is unchecked, and '' if absent
  */

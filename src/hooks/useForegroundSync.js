@@ -1,10 +1,9 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { runScheduledRefresh } from '../store/lifecycle';
 import { sampleRates } from '../store/rates';
 import { selectTunnelStatus } from '../store/selectors';
 import { subscribeToTunnel } from '../store/tunnel';
-import useDevice from './useDevice';
 import useIsAppVisible from './useIsAppVisible';
 import usePolling from './usePolling';
 import useRunThunk from './useRunThunk';
@@ -16,11 +15,12 @@ const REFRESH_CHECK_INTERVAL_MS = 60_000;
 export default function useForegroundSync() {
   const dispatch = useDispatch();
   const runThunk = useRunThunk();
-  const { network } = useDevice();
   const isVisible = useIsAppVisible();
   const isConnected = useSelector(
     state => selectTunnelStatus(state).status === 'connected',
   );
+  const isOnline = useSelector(state => selectTunnelStatus(state).online);
+  const wasOnlineRef = useRef(isOnline);
 
   useEffect(() => {
     if (isVisible) {
@@ -29,14 +29,11 @@ export default function useForegroundSync() {
   }, [dispatch, isVisible]);
 
   useEffect(() => {
-    if (isVisible) {
-      return network.subscribe(isOnline => {
-        if (isOnline) {
-          runThunk(runScheduledRefresh());
-        }
-      });
+    if (isOnline && !wasOnlineRef.current) {
+      runThunk(runScheduledRefresh());
     }
-  }, [isVisible, network, runThunk]);
+    wasOnlineRef.current = isOnline;
+  }, [isOnline, runThunk]);
 
   usePolling(() => runThunk(runScheduledRefresh()), REFRESH_CHECK_INTERVAL_MS);
   usePolling(() => dispatch(sampleRates()), RATE_INTERVAL_MS, isConnected);

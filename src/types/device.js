@@ -43,7 +43,6 @@
 /**
  * @typedef {Object} Network
  * @prop {() => Promise<boolean>} isOnline
- * @prop {(listener: (isOnline: boolean) => void) => () => void} subscribe
  */
 
 /**

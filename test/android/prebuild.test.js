@@ -3,7 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import packageJson from '../../package.json';
 import { SIGNING_VARIABLES } from '../../scripts/android/prerequisites';
-import { IMPORT_LINK_SCHEMES } from '../../src/formats/importLinks';
+import IMPORT_LINK_SCHEMES from '../../src/formats/importLinkSchemes.json';
 import { PROTOCOLS } from '../../src/formats/protocols';
 import {
   BUILD_TIMEOUT_MS,

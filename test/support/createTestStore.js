@@ -18,7 +18,7 @@ export function createTestDevice(overrides = {}) {
     createId: () => randomUUID(),
     haptics: { playToggle: async () => {} },
     links: { subscribe: () => () => {} },
-    network: { isOnline: async () => true, subscribe: () => () => {} },
+    network: { isOnline: async () => true },
     registerBackgroundTask: async () => {},
     ...overrides,
     system: {

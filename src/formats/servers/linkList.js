@@ -1,6 +1,7 @@
 import { MAX_LINE_LENGTH } from '../confSections';
 import { decodePercent, parseQuery } from '../encodings';
-import { IMPORT_LINK_SCHEMES, isWebUrl, parseImportLink } from '../importLinks';
+import { isWebUrl, parseImportLink } from '../importLinks';
+import IMPORT_LINK_SCHEMES from '../importLinkSchemes.json';
 import { splitOnce, visitLines } from '../text';
 import { findLinks } from './findLinks';
 import { findProtocol } from './importEntry';
