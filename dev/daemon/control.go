@@ -3,6 +3,7 @@ package daemon
 import (
 	"cmp"
 	"crypto/subtle"
+	"expvar"
 	"io"
 	"net/http"
 	"net/http/pprof"
@@ -17,6 +18,7 @@ func (d *Daemon) newControlHandler() http.Handler {
 	}))
 	mux.HandleFunc("GET /events", d.platform.serveEvents)
 	mux.HandleFunc("GET /fetch", d.serveFetch)
+	mux.Handle("GET /debug/vars", expvar.Handler())
 	mux.HandleFunc("GET /debug/pprof/", pprof.Index)
 	mux.HandleFunc("GET /debug/pprof/profile", pprof.Profile)
 
