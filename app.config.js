@@ -31,6 +31,7 @@ module.exports = {
   scheme: [...IMPORT_LINK_SCHEMES, ...SHARE_LINK_SCHEMES],
   userInterfaceStyle: 'automatic',
   primaryColor: BRAND_COLOR,
+  experiments: { reactCompiler: true },
   android: {
     package: 'app.wayfork',
     versionCode: major * 1_000_000 + minor * 1_000 + patch,

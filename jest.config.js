@@ -15,6 +15,14 @@ const ESM_PACKAGES = [
   'yaml',
 ];
 
+/** Metro identifies itself to Babel like this, which turns on React Compiler. */
+const BABEL_CALLER = {
+  name: 'metro',
+  bundler: 'jest',
+  platform: 'android',
+  supportsReactCompiler: true,
+};
+
 /** A project that runs `test/<name>` on Node, without React Native. */
 function defineNodeProject(name, options = {}) {
   return {
@@ -41,6 +49,7 @@ module.exports = {
       roots: ['<rootDir>/test/ui'],
       testMatch: ['**/*.test.jsx'],
       setupFiles: ['<rootDir>/test/ui/setup.js'],
+      transform: { '\\.[jt]sx?$': ['babel-jest', { caller: BABEL_CALLER }] },
       transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
     },
   ],

@@ -43,7 +43,7 @@ export default function ActionButton({
   icon,
   mode = 'text',
   textColor,
-  compact = mode === 'text',
+  compact = false,
   loading = false,
   disabled = false,
   onPress,
@@ -64,7 +64,7 @@ export default function ActionButton({
       role="button"
       style={[
         styles.button,
-        compact && styles.compact,
+        (compact || mode === 'text') && styles.compact,
         { backgroundColor },
         style,
       ]}>

@@ -10,7 +10,7 @@ import SquareAvatar from './SquareAvatar';
 export default function Row({
   icon,
   tone = 'secondary',
-  leading = icon && <SquareAvatar icon={icon} tone={tone} />,
+  leading,
   title,
   titleLines,
   subtitle,
@@ -22,7 +22,7 @@ export default function Row({
   const { colors } = useTheme();
   const content = (
     <View style={[styles.row, containerProps.disabled && styles.disabled]}>
-      {leading}
+      {leading ?? (icon && <SquareAvatar icon={icon} tone={tone} />)}
       <View style={styles.text}>
         <Text numberOfLines={titleLines} variant="titleMedium">
           {title}

@@ -26,9 +26,9 @@ export default function Screen({
   const { colors } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  // The header answers the tap before a long list or form has rendered.
-  const [isHeaderShown, setIsHeaderShown] = useState(false);
-  useEffect(() => setIsHeaderShown(true), []);
+  // The title answers the tap before a long list or form has rendered.
+  const [isTitleShown, setIsTitleShown] = useState(false);
+  useEffect(() => setIsTitleShown(true), []);
   const safeAreaStyle = {
     // The tab bar covers the bottom inset.
     marginBottom: tabIcon ? 0 : insets.bottom,
@@ -59,7 +59,7 @@ export default function Screen({
           variant="titleLarge">
           {title}
         </Text>
-        {actions}
+        {isTitleShown && actions}
       </Appbar.Header>
       <View style={styles.progress}>
         {isLoading && (
@@ -71,7 +71,7 @@ export default function Screen({
         )}
       </View>
       <View style={[styles.fill, safeAreaStyle]}>
-        {isHeaderShown && children}
+        {isTitleShown && children}
       </View>
     </View>
   );

@@ -50,6 +50,10 @@ export default function DataScreen() {
   }
   usePolling(pollSessions, POLL_INTERVAL_MS, useIsFocused());
 
+  function updateFilter(changedFields) {
+    setFilter(current => ({ ...current, ...changedFields }));
+  }
+
   function clearLog() {
     setIsConfirmingClear(false);
     setIsPaused(false);
@@ -89,7 +93,7 @@ export default function DataScreen() {
       {isLoaded && !hasSessions && <NoSessions />}
       {hasSessions && (
         <>
-          <SessionFilters filter={filter} onChange={setFilter} />
+          <SessionFilters filter={filter} onChange={updateFilter} />
           <SessionList
             filter={deferredFilter}
             getAppLabel={getAppLabel}

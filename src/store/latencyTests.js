@@ -6,6 +6,11 @@ import {
   selectLatencyTest,
 } from './serverActivity';
 import { selectGroupsById, selectSettings } from './selectors';
+import {
+  getServerIds,
+  selectSections,
+  sortSectionsByLatency,
+} from './serverList';
 import { syncTunnelConfig } from './tunnelConfig';
 
 const LATENCY_TIMEOUT_MS = 5000;
@@ -42,6 +47,17 @@ export function testTargets(targetIds) {
         dispatch(latencyTestFinished());
       }
     }
+  };
+}
+
+/** Tests in the list's order, so that its first rows get their results first. */
+export function testAllServers() {
+  return (dispatch, getState) => {
+    const state = getState();
+    const sections = selectSettings(state).sortServersByLatency
+      ? sortSectionsByLatency(selectSections(state), state.latencies)
+      : selectSections(state);
+    return dispatch(testTargets(getServerIds(sections)));
   };
 }
 

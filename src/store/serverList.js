@@ -54,6 +54,11 @@ export const selectSections = createSelector(
   },
 );
 
+export const selectHasSections = state =>
+  selectServers(state).length > 0 ||
+  selectSubscriptions(state).length > 0 ||
+  selectGroups(state).length > 0;
+
 const getSearchText = weakMapMemoize(target =>
   [target.name, target.host, PROTOCOLS[target.protocol]?.label]
     .join('\n')

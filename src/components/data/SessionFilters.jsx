@@ -5,7 +5,11 @@ import { SPACING } from '../../utils/theme';
 import ChoiceChips from '../ChoiceChips';
 import SearchField from '../SearchField';
 
-/** @param {{filter: import('./sessionFilter').SessionFilter}} props */
+/**
+ * @param {Object} props
+ * @param {import('./sessionFilter').SessionFilter} props.filter
+ * @param {(changedFields: Object) => void} props.onChange
+ */
 export default function SessionFilters({ filter, onChange }) {
   const { t } = useTranslation();
   const [isTailscaleEnabled] = useSetting('tailscaleEnabled');
@@ -22,7 +26,7 @@ export default function SessionFilters({ filter, onChange }) {
     <View>
       <SearchField
         label={t('data.search')}
-        onChangeText={searchText => onChange({ ...filter, searchText })}
+        onChangeText={searchText => onChange({ searchText })}
         value={filter.searchText}
       />
       <ScrollView
@@ -31,7 +35,7 @@ export default function SessionFilters({ filter, onChange }) {
         showsHorizontalScrollIndicator={false}>
         <ChoiceChips
           label={t('data.filter')}
-          onChange={kind => onChange({ ...filter, kind })}
+          onChange={kind => onChange({ kind })}
           options={kinds.map(kind => ({
             value: kind,
             label: t(`data.actions.${kind}`),
