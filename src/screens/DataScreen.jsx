@@ -19,7 +19,6 @@ import useRunThunk from '../hooks/useRunThunk';
 import {
   clearSessions,
   drainSessions,
-  selectAreSessionsLoaded,
   selectSessions,
 } from '../store/sessions';
 import { SPACING, TAB_ICONS } from '../utils/theme';
@@ -31,21 +30,20 @@ export default function DataScreen() {
   const dispatch = useDispatch();
   const runThunk = useRunThunk();
   const getAppLabel = useAppLabels();
-  const isLoaded = useSelector(selectAreSessionsLoaded);
   const hasSessions = useSelector(state => selectSessions(state).length > 0);
   const [filter, setFilter] = useState(NO_FILTER);
   const deferredFilter = useNextFrameValue(filter);
   const [isPaused, setIsPaused] = useState(false);
-  const [hasPollFailed, setHasPollFailed] = useState(false);
+  const [pollStatus, setPollStatus] = useState('loading');
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const [openedSession, setOpenedSession] = useState(null);
 
   async function pollSessions() {
     try {
       await dispatch(drainSessions());
-      setHasPollFailed(false);
+      setPollStatus('loaded');
     } catch {
-      setHasPollFailed(true);
+      setPollStatus('failed');
     }
   }
   usePolling(pollSessions, POLL_INTERVAL_MS, useIsFocused());
@@ -65,8 +63,8 @@ export default function DataScreen() {
     <>
       <IconAction
         icon={isPaused ? 'play' : 'pause'}
+        isSelected={isPaused}
         label={t(isPaused ? 'data.resume' : 'data.pause')}
-        mode={isPaused ? 'contained' : undefined}
         onPress={() => setIsPaused(!isPaused)}
       />
       <IconAction
@@ -80,17 +78,17 @@ export default function DataScreen() {
   return (
     <Screen
       actions={actions}
-      isLoading={!isLoaded && !hasPollFailed}
+      isLoading={pollStatus === 'loading'}
       tabIcon={TAB_ICONS.Data}
       title={t('common.tabs.Data')}>
-      {hasPollFailed && (
+      {pollStatus === 'failed' && (
         <NoticeCard
           message={t('data.readFailed')}
           style={styles.notice}
           tone="error"
         />
       )}
-      {isLoaded && !hasSessions && <NoSessions />}
+      {pollStatus === 'loaded' && !hasSessions && <NoSessions />}
       {hasSessions && (
         <>
           <SessionFilters filter={filter} onChange={updateFilter} />

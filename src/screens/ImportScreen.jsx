@@ -35,6 +35,8 @@ export default function ImportScreen({ route }) {
   const { entries, isChecked, areAllChecked, toggleEntry, toggleAll } =
     useCheckedEntries(preview);
   const isBusy = isReading || isParsing || isSaving;
+  // Hiding the last result at each keystroke would make it flicker.
+  const isAwaitingPreview = isReading || (isParsing && text !== typedText);
 
   function editText(value) {
     setTypedText(value);
@@ -89,8 +91,7 @@ export default function ImportScreen({ route }) {
         data={entries}
         ListEmptyComponent={
           !isScanning &&
-          !isReading &&
-          progress === undefined && (
+          !isAwaitingPreview && (
             <EmptyPreview error={error} skipped={preview.skipped} />
           )
         }

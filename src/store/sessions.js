@@ -23,7 +23,6 @@ const sessionsCleared = createAction('sessions/cleared');
 const enqueueTask = createTaskQueue();
 
 export const selectSessions = state => state.sessions.items;
-export const selectAreSessionsLoaded = state => state.sessions.isLoaded;
 
 /** `records` are oldest first, and each replaces the session with its id. */
 function mergeSessions(sessions, records, minStartedAt) {
@@ -84,7 +83,7 @@ function loadSessions(minStartedAt) {
 function drainBatch() {
   return async (dispatch, getState, { database, device }) => {
     const minStartedAt = getMinStartedAt();
-    if (!selectAreSessionsLoaded(getState())) {
+    if (!getState().sessions.isLoaded) {
       await dispatch(loadSessions(minStartedAt));
     }
     const { items, cursor } = getState().sessions;

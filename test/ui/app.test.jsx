@@ -1,5 +1,11 @@
 // These tests run the Android code paths, which the browser tests cannot reach.
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createApp } from '../../src/App';
 import RatesCard from '../../src/components/home/RatesCard';
@@ -109,6 +115,22 @@ test('a rate update renders nothing while another tab is shown', async () => {
   const countRenderedElements = await trackNextRateUpdate();
 
   expect(countRenderedElements(screen.root)).toBe(0);
+});
+
+test('Data calls the log empty only after it has read the journal', async () => {
+  const device = await createDeviceWithServer();
+  let resolveRead;
+  jest
+    .spyOn(device.tunnel, 'readSessions')
+    .mockReturnValueOnce(new Promise(resolve => (resolveRead = resolve)));
+  renderApp(device);
+  await openTab('Data');
+  await waitFor(() => expect(device.tunnel.readSessions).toHaveBeenCalled());
+  expect(screen.queryByText('No connections yet')).toBeNull();
+
+  resolveRead({ sessions: [], cursor: '', hasMore: false });
+
+  expect(await screen.findByText('No connections yet')).toBeVisible();
 });
 
 test('while hidden on Data, the app makes no call to the tunnel', async () => {

@@ -19,12 +19,11 @@ export default function ServerToolbar({ searchText, onChangeSearchText }) {
       />
       <IconAction
         icon={isSorted ? 'sort-clock-ascending' : 'sort'}
+        isSelected={isSorted}
         label={t(
           isSorted ? 'servers.sortByListOrder' : 'servers.sortByLatency',
         )}
-        mode={isSorted ? 'contained' : undefined}
         onPress={() => setIsSorted(!isSorted)}
-        selected={isSorted}
       />
     </View>
   );
