@@ -73,6 +73,11 @@ module.exports = [
   {
     files: ['src/**/*.{js,jsx}'],
     rules: {
+      // React Compiler would cache the results that these rules find.
+      'react-hooks/globals': 'error',
+      'react-hooks/immutability': 'error',
+      'react-hooks/incompatible-library': 'error',
+      'react-hooks/purity': 'error',
       'no-restricted-syntax': [
         'error',
         {

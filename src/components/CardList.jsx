@@ -6,6 +6,8 @@ import CardCell from './CardCell';
 
 // Anchoring would scroll a row that is inserted at the top out of view.
 const NO_SCROLL_ANCHORING = { disabled: true };
+/** Android's default. Each search or refresh renders the rows in this margin too. */
+const DRAW_DISTANCE = 250;
 
 function CardSeparator() {
   return <View style={styles.separator} />;
@@ -25,6 +27,7 @@ export default function CardList({ hasFab = false, ...listProps }) {
     <FlashList
       CellRendererComponent={CardCell}
       contentContainerStyle={[styles.content, { paddingBottom }]}
+      drawDistance={DRAW_DISTANCE}
       ItemSeparatorComponent={CardSeparator}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -62,7 +62,7 @@ export default function Screen({
         {isTitleShown && actions}
       </Appbar.Header>
       <View style={styles.progress}>
-        {isLoading && (
+        {isTitleShown && isLoading && (
           <ProgressBar
             aria-label={t('common.loading')}
             indeterminate={progress === undefined}

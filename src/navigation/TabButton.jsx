@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { TAB_BAR_HEIGHT, TAB_ICONS } from '../utils/theme';
 
-export default function TabButton({ navigation, route, isSelected }) {
+export default function TabButton({ route, isSelected, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const color = isSelected
@@ -13,16 +13,10 @@ export default function TabButton({ navigation, route, isSelected }) {
     ? colors.secondaryContainer
     : colors.elevation.level2;
 
-  function openTab() {
-    // The event lets the open tab scroll to its top.
-    navigation.emit({ type: 'tabPress', target: route.key });
-    navigation.navigate(route.name);
-  }
-
   return (
     <TouchableRipple
       aria-selected={isSelected}
-      onPress={openTab}
+      onPress={() => onPress(route)}
       role="tab"
       style={styles.tab}>
       <>

@@ -57,7 +57,7 @@ export default function RuleConfigScreen({ navigation }) {
   }
 
   function requestUpdate() {
-    if (config.remoteUrl && hasLocalEdits(config)) {
+    if (config?.remoteUrl && hasLocalEdits(config)) {
       setIsConfirmingUpdate(true);
     } else {
       updateConfig();

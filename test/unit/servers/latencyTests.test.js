@@ -5,8 +5,10 @@ import {
   selectIsLatencyPending,
   selectIsTesting,
   selectTestProgress,
+  testAllServers,
   testTargets,
 } from '../../../src/store/latencyTests';
+import { updateSettings } from '../../../src/store/settings';
 import { createTestStore } from '../../support/createTestStore';
 import { addGroup, addServers } from '../../support/serverFixtures';
 
@@ -69,3 +71,27 @@ test('a test is refused while offline', async () => {
   });
   expect(selectIsTesting(store.getState())).toBe(false);
 });
+
+test.each([
+  [false, [0, 1]],
+  [true, [1, 0]],
+])(
+  'with sortServersByLatency %s, Test all uses the order %j',
+  async (sortServersByLatency, expectedIndexes) => {
+    const testLatencies = jest.fn();
+    const { store, serverIds } = await createStoreWithServers({
+      testLatencies,
+    });
+    await store.dispatch(updateSettings({ sortServersByLatency }));
+    await store.dispatch(
+      saveLatencyResults([
+        { memberId: serverIds[1], latencyMs: 20, testedAt: 1 },
+      ]),
+    );
+
+    await store.dispatch(testAllServers());
+
+    const [testedIds] = testLatencies.mock.lastCall;
+    expect(testedIds).toEqual(expectedIndexes.map(index => serverIds[index]));
+  },
+);
