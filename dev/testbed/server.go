@@ -3,6 +3,7 @@ package testbed
 import (
 	"errors"
 	"fmt"
+	"net"
 	"net/netip"
 	"slices"
 	"sync/atomic"
@@ -66,7 +67,11 @@ func (t *Testbed) startServer(index int, definition proxies.Definition) (*Server
 		return server, err
 	}
 
-	engine.address = netip.AddrPortFrom(t.Addresses.Servers[0], t.ports.enginePort(index))
+	enginePort, err := t.chooseEnginePort(index, definition)
+	if err != nil {
+		return nil, err
+	}
+	engine.address = netip.AddrPortFrom(t.Addresses.Servers[0], enginePort)
 	for _, address := range t.Addresses.Servers {
 		publicAddress := netip.AddrPortFrom(address, server.Port)
 		if !definition.UsesQUIC() {
@@ -80,6 +85,20 @@ func (t *Testbed) startServer(index int, definition proxies.Definition) (*Server
 		t.addCleanup(portRelay.Close)
 	}
 	return server, server.SetFault(FaultNone)
+}
+
+// chooseEnginePort keeps Xray's HTTP/3 server out of the port block. It never
+// closes its socket, which would share the port's datagrams with a later testbed.
+func (t *Testbed) chooseEnginePort(index int, definition proxies.Definition) (uint16, error) {
+	if !definition.HasHTTP3 {
+		return t.ports.enginePort(index), nil
+	}
+	socket, err := net.ListenUDP("udp", &net.UDPAddr{IP: t.Addresses.Servers[0].AsSlice()})
+	if err != nil {
+		return 0, err
+	}
+	defer socket.Close()
+	return socket.LocalAddr().(*net.UDPAddr).AddrPort().Port(), nil
 }
 
 func (t *Testbed) describeServer(index int, definition proxies.Definition) *Server {

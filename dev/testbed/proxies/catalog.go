@@ -24,6 +24,7 @@ const (
 	HTTP2       = "http"
 	HTTPUpgrade = "httpupgrade"
 	XHTTP       = "xhttp"
+	QUIC        = "quic"
 	// HTTPHeader is TCP behind an HTTP/1.1 header.
 	HTTPHeader = "http-header"
 )
@@ -49,6 +50,8 @@ type Definition struct {
 	HasEarlyData  bool
 	HasSalamander bool
 	HasEncryption bool
+	// HasHTTP3 moves XHTTP from TCP to QUIC.
+	HasHTTP3 bool
 	// HasHostName makes clients address the server as ServerHost, not by IP address.
 	HasHostName bool
 }
@@ -60,7 +63,7 @@ func (d Definition) CarriesUDP() bool {
 
 // UsesQUIC reports whether the server listens on UDP instead of TCP.
 func (d Definition) UsesQUIC() bool {
-	return d.Protocol == Hysteria2 || d.Protocol == TUIC
+	return d.Protocol == Hysteria2 || d.Protocol == TUIC || d.Transport == QUIC || d.HasHTTP3
 }
 
 // HasEngineRace reports whether using the server trips the race detector inside
@@ -113,4 +116,7 @@ var Catalog = []Definition{
 	{Name: "trojan-xray", ServerEngine: xray, Protocol: Trojan, Security: TLS},
 	{Name: "trojan-grpc-xray", ServerEngine: xray, Protocol: Trojan, Transport: GRPC, Security: TLS},
 	{Name: "trojan-reality", ServerEngine: xray, Protocol: Trojan, Security: Reality, HasHostName: true},
+
+	{Name: "vless-quic", ServerEngine: singBox, Protocol: VLESS, Transport: QUIC, Security: TLS},
+	{Name: "vless-xhttp-h3", ServerEngine: xray, Protocol: VLESS, Transport: XHTTP, Security: TLS, HasHTTP3: true, HasHostName: true},
 }

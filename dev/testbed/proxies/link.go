@@ -36,7 +36,6 @@ func (c Client) FormatLink() string {
 		query.Set("encryption", c.encryption())
 	case TUIC:
 		link.User = url.UserPassword(c.UUID, c.Password)
-		query.Set("alpn", "h3")
 	case SOCKS:
 		link.Scheme = "socks5"
 		link.User = url.UserPassword(username, c.Password)
@@ -65,6 +64,9 @@ func (c Client) buildLinkQuery() url.Values {
 		query.Set("pbk", publicKey)
 		query.Set("sid", realityShortID)
 	}
+	if c.Protocol == TUIC || c.HasHTTP3 {
+		query.Set("alpn", "h3")
+	}
 	if c.HasVision {
 		query.Set("flow", c.flow())
 	}
@@ -78,7 +80,7 @@ func (c Client) buildLinkQuery() url.Values {
 func (c Client) addTransportParameters(query url.Values) {
 	query.Set("type", cmp.Or(c.Transport, "tcp"))
 	switch c.Transport {
-	case "":
+	case "", QUIC:
 	case GRPC:
 		query.Set("serviceName", grpcServiceName)
 	default:

@@ -42,7 +42,11 @@ func (c Client) buildXrayOutbound() object {
 	stream := c.buildXrayStream()
 	switch c.Security {
 	case TLS:
-		stream["tlsSettings"] = object{"serverName": ServerHost}
+		tls := object{"serverName": ServerHost}
+		if c.HasHTTP3 {
+			tls["alpn"] = c.listXrayALPN()
+		}
+		stream["tlsSettings"] = tls
 	case Reality:
 		stream["realitySettings"] = object{
 			"serverName":  CoverHost,

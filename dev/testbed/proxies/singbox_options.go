@@ -72,6 +72,8 @@ func (d Definition) buildSingBoxTLS() object {
 
 func (d Definition) buildSingBoxTransport() object {
 	switch {
+	case d.Transport == QUIC:
+		return object{"type": QUIC}
 	case d.Transport == GRPC:
 		return object{"type": GRPC, "service_name": grpcServiceName}
 	case d.Transport == HTTPHeader:

@@ -52,6 +52,9 @@ func (d Definition) buildXrayInboundSettings() object {
 }
 
 func (d Definition) listXrayALPN() []string {
+	if d.HasHTTP3 {
+		return []string{"h3"}
+	}
 	if d.Transport == WebSocket || d.Transport == HTTPUpgrade {
 		return []string{"http/1.1"}
 	}
