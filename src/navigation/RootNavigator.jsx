@@ -28,7 +28,7 @@ import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
-const ROUTES_WITH_FAB = ['Rules', 'GroupEditor'];
+const ROUTES_WITH_FAB = ['Servers', 'Rules', 'GroupEditor'];
 /** The height of a FAB with its margin. */
 const FAB_HEIGHT = 72;
 
