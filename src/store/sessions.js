@@ -12,11 +12,12 @@ import { MAX_SESSION_AGE_DAYS, MAX_SESSION_COUNT } from '../utils/limits';
 const INITIAL_STATE = {
   /** @type {import('../types/tunnel').Session[]} newest first */
   items: [],
-  cursor: '',
-  isLoaded: false,
+  /** @type {?string} how much of the journal SQLite holds; null before the load */
+  cursor: null,
 };
 
 const sessionsReceived = createAction('sessions/received');
+const cursorStored = createAction('sessions/cursorStored');
 const sessionsCleared = createAction('sessions/cleared');
 
 /** Keeps a drain that is under way from restoring cleared sessions. */
@@ -43,9 +44,12 @@ function mergeSessions(sessions, records, minStartedAt) {
 // A plain reducer: Immer would walk 5,000 sessions on every poll.
 export default function reduceSessions(state = INITIAL_STATE, action) {
   if (sessionsReceived.match(action)) {
-    const { sessions, cursor, minStartedAt } = action.payload;
+    const { sessions, minStartedAt } = action.payload;
     const items = mergeSessions(state.items, sessions, minStartedAt);
-    return { items, cursor, isLoaded: true };
+    return { ...state, items };
+  }
+  if (cursorStored.match(action)) {
+    return { ...state, cursor: action.payload };
   }
   return sessionsCleared.match(action) ? { ...state, items: [] } : state;
 }
@@ -74,7 +78,8 @@ export function pruneSessions() {
 function loadSessions(minStartedAt) {
   return async (dispatch, getState, { database }) => {
     const { sessions, cursor } = await readSessionLog(database);
-    dispatch(sessionsReceived({ sessions, cursor, minStartedAt }));
+    dispatch(sessionsReceived({ sessions, minStartedAt }));
+    dispatch(cursorStored(cursor));
     await dispatch(pruneSessions());
   };
 }
@@ -83,15 +88,17 @@ function loadSessions(minStartedAt) {
 function drainBatch() {
   return async (dispatch, getState, { database, device }) => {
     const minStartedAt = getMinStartedAt();
-    if (!getState().sessions.isLoaded) {
+    if (getState().sessions.cursor === null) {
       await dispatch(loadSessions(minStartedAt));
     }
     const { items, cursor } = getState().sessions;
     const { hasMore, ...batch } = await readJournal(device.tunnel, cursor);
     const hasExpiredSession = items.at(-1)?.startedAt < minStartedAt;
     if (batch.sessions.length > 0 || hasMore || hasExpiredSession) {
+      // If the write fails, the next drain reads the same batch again.
+      dispatch(sessionsReceived({ sessions: batch.sessions, minStartedAt }));
       await writeSessionLog(database, { ...batch, minStartedAt });
-      dispatch(sessionsReceived({ ...batch, minStartedAt }));
+      dispatch(cursorStored(batch.cursor));
     }
     return hasMore;
   };
