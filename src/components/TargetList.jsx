@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectGroups, selectServers } from '../store/selectors';
@@ -15,15 +14,15 @@ export default function TargetList({ value, onSelect }) {
   const { t } = useTranslation();
   const servers = useSelector(selectServers);
   const groups = useSelector(selectGroups);
-  const findTargets = useCallback(
-    query => [
+
+  function findTargets(query) {
+    return [
       SELECTED_TARGET,
       ...groups
         .concat(servers)
         .filter(({ name }) => name.toLowerCase().includes(query)),
-    ],
-    [groups, servers],
-  );
+    ];
+  }
 
   function getRowProps(target) {
     if (target === SELECTED_TARGET) {

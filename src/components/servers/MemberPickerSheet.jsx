@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -35,11 +35,10 @@ export default function MemberPickerSheet({
   const { t } = useTranslation();
   const sections = useSelector(selectSections);
   const checkedIds = useMemo(() => new Set(memberIds), [memberIds]);
-  const findItems = useCallback(
-    query =>
-      flattenSections(filterSections(omitGroup(sections, groupId), query)),
-    [groupId, sections],
-  );
+
+  function findItems(query) {
+    return flattenSections(filterSections(omitGroup(sections, groupId), query));
+  }
 
   function getCheckboxProps(targets) {
     const isChecked = targets.every(({ id }) => checkedIds.has(id));

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinPages } from '../../../utils/pagedText';
 import NavigationRow from '../../NavigationRow';
@@ -33,10 +33,6 @@ export default function FindSheet({ pagedText, onSelectLine, onDismiss }) {
     () => joinPages(pagedText).split('\n'),
     [pagedText],
   );
-  const findMatchingLines = useCallback(
-    query => (query ? findLines(lineTexts, query) : []),
-    [lineTexts],
-  );
 
   function renderLine({ item: line }) {
     return (
@@ -58,7 +54,7 @@ export default function FindSheet({ pagedText, onSelectLine, onDismiss }) {
       title={t('rules.text.find')}
       visible>
       <SearchableList
-        findItems={findMatchingLines}
+        findItems={query => (query ? findLines(lineTexts, query) : [])}
         keyExtractor={String}
         renderItem={renderLine}
         searchLabel={t('rules.text.findField')}
