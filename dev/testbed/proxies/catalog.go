@@ -2,7 +2,11 @@
 // inbounds, and describes each one to clients.
 package proxies
 
-import "wayfork.app/core/config"
+import (
+	"slices"
+
+	"wayfork.app/core/config"
+)
 
 // Values of Definition.Protocol, spelled as sing-box's types.
 const (
@@ -67,9 +71,10 @@ func (d Definition) UsesQUIC() bool {
 }
 
 // HasEngineRace reports whether using the server trips the race detector inside
-// an engine.
+// an engine. For QUIC, that is the server's Close against its background start.
 func (d Definition) HasEngineRace() bool {
-	return d.Transport == GRPC || d.Transport == HTTP2 || d.Transport == XHTTP || d.Transport == HTTPHeader || d.Protocol == AnyTLS
+	racyTransports := []string{GRPC, HTTP2, XHTTP, HTTPHeader, QUIC}
+	return slices.Contains(racyTransports, d.Transport) || d.Protocol == AnyTLS
 }
 
 const (
