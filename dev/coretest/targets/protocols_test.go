@@ -69,6 +69,23 @@ func TestVisionConnectionCarriesLaterRequestsBothWays(t *testing.T) {
 	})
 }
 
+// Padding has a random length, so only a few of these downloads have a padding
+// header that spans two TLS records.
+func TestRepeatedVisionDownloadsArriveIntact(t *testing.T) {
+	const downloadCount = 500
+	const bodySize = 100_000
+	network := startTestbed(t)
+	server := network.Server("vless-vision")
+	f := newFixture(t, network, server.Config)
+	expectedBody := sites.GeneratePattern(bodySize)
+	for index := range downloadCount {
+		response, err := f.fetchSite(network, server.Name, fmt.Sprintf("http://%s/bytes/%d", siteHost, bodySize))
+
+		require.NoError(t, err, "download %d", index)
+		require.True(t, bytes.Equal(expectedBody, response.body), "the body of download %d differs", index)
+	}
+}
+
 func TestUDPIsEchoed(t *testing.T) {
 	network := startTestbed(t)
 	runForEachServer(t, network, (*testbed.Server).CarriesUDP, func(t *testing.T, server *testbed.Server) {

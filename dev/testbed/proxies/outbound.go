@@ -5,7 +5,7 @@ import "wayfork.app/core/config"
 // BuildConfig returns the server as the core takes it, with its name as its id.
 // Go tests use it in place of the app's parser and compiler.
 func (c Client) BuildConfig() config.Server {
-	if c.Security == Reality || c.Transport == XHTTP || c.HasEncryption {
+	if c.Security == Reality || c.Transport == XHTTP || c.HasEncryption || c.HasVision {
 		return config.Server{ID: c.Name, Name: c.Name, Engine: xray, Outbound: encodeJSON(c.buildXrayOutbound())}
 	}
 	return config.Server{ID: c.Name, Name: c.Name, Engine: singBox, Outbound: encodeJSON(c.buildSingBoxOutbound())}

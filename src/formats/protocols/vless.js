@@ -103,12 +103,12 @@ export default defineProtocol({
     params.flow && !canUseVision(params) ? 'flow' : findStreamConflict(params),
   toOutbound(server) {
     const { uuid, flow, encryption = 'none', packetEncoding } = server.params;
-    return needsXray(server.params)
+    // sing-box's Vision client misreads a padding header that spans TLS records.
+    return flow || needsXray(server.params)
       ? buildXrayOutbound(server, { id: uuid, flow, encryption })
       : buildSingBoxOutbound(server, {
           type: 'vless',
           uuid,
-          flow,
           packet_encoding: packetEncoding,
         });
   },

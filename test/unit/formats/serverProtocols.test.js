@@ -95,6 +95,7 @@ describe('the form', () => {
 describe('the engine mapping', () => {
   test.each([
     ['xray', `security=reality&pbk=${PUBLIC_KEY}`],
+    ['xray', 'security=tls&flow=xtls-rprx-vision'],
     ['xray', 'type=xhttp'],
     ['xray', 'headerType=http'],
     ['xray', `security=tls&pcs=${CERTIFICATE_PIN}`],
@@ -104,7 +105,7 @@ describe('the engine mapping', () => {
     ['xray', 'type=grpc&security=tls&sni=a.example&authority=b.example'],
     ['sing-box', 'type=ws&path=/a?ed=2048'],
     ['sing-box', 'type=grpc&serviceName=a'],
-    ['sing-box', 'security=tls&flow=xtls-rprx-vision'],
+    ['sing-box', 'security=tls'],
   ])('chooses %s for %s', (engine, query) => {
     expect(compileLink(`${VLESS}?${query}`).engine).toBe(engine);
   });
