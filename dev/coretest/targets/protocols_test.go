@@ -1,6 +1,7 @@
 package targets_test
 
 import (
+	"bufio"
 	"bytes"
 	"fmt"
 	"io"
@@ -43,6 +44,24 @@ func TestUploadArrives(t *testing.T) {
 
 		response, err := readResponse(client.Post(siteURL+"count/"+server.Name, "", bytes.NewReader(body)))
 
+		require.NoError(t, err)
+		require.Equal(t, "1", string(response.body))
+	})
+}
+
+func TestUploadInOneLargeFirstWriteArrives(t *testing.T) {
+	network := startTestbed(t)
+	body := sites.GeneratePattern(30_000)
+	runForEachServer(t, network, nil, func(t *testing.T, server *testbed.Server) {
+		destination := M.ParseSocksaddrHostPort(siteHost, 80)
+		conn, _, err := newFixture(t, network, server.Config).DialStream(t.Context(), server.Name, destination, nil)
+		require.NoError(t, err)
+		defer conn.Close()
+
+		_, err = fmt.Fprintf(conn, "POST /count/%s HTTP/1.0\r\nContent-Length: %d\r\n\r\n%s", server.Name, len(body), body)
+
+		require.NoError(t, err)
+		response, err := readResponse(http.ReadResponse(bufio.NewReader(conn), nil))
 		require.NoError(t, err)
 		require.Equal(t, "1", string(response.body))
 	})
