@@ -7,8 +7,11 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 import { createApp } from '../../src/App';
 import RatesCard from '../../src/components/home/RatesCard';
+import { FAB_HEIGHT } from '../../src/components/MainFab';
+import { TAB_BAR_HEIGHT } from '../../src/utils/theme';
 import { createTestDevice, createTestStore } from '../support/createTestStore';
 import { openSqlDatabase } from '../support/openSqlDatabase';
 import { addServers } from '../support/serverFixtures';
@@ -174,6 +177,44 @@ test('a tunnel that the tile stopped while the app was hidden shows as stopped',
   setAppState('active');
 
   expect(await screen.findByText('Not connected')).toBeVisible();
+});
+
+describe('the snackbar', () => {
+  /** A rejected config shows a message at launch. */
+  async function renderAppWithMessage(device) {
+    jest.spyOn(device.tunnel, 'setConfig').mockRejectedValue(new Error('EIO'));
+    renderApp(device);
+    await screen.findByTestId('message-bar');
+  }
+
+  function getBottomOffset() {
+    return screen.root.findByType(Snackbar).props.wrapperStyle.bottom;
+  }
+
+  test('is above the FAB of the open tab', async () => {
+    await renderAppWithMessage(await createDeviceWithServer());
+
+    await openTab('Servers');
+
+    expect(getBottomOffset()).toBe(TAB_BAR_HEIGHT + FAB_HEIGHT);
+  });
+
+  test('ignores the FAB of a hidden tab', async () => {
+    await renderAppWithMessage(await createDeviceWithServer());
+    await openTab('Servers');
+
+    await openTab('Home');
+
+    expect(getBottomOffset()).toBe(TAB_BAR_HEIGHT);
+  });
+
+  test('leaves no gap on an empty Servers tab, which has no FAB', async () => {
+    await renderAppWithMessage(createTestDevice());
+
+    await openTab('Servers');
+
+    expect(getBottomOffset()).toBe(TAB_BAR_HEIGHT);
+  });
 });
 
 test('a database that fails to open can be retried', async () => {
