@@ -36,20 +36,20 @@ func TestDownloadArrivesIntact(t *testing.T) {
 	})
 }
 
-func TestUploadArrives(t *testing.T) {
+func TestUploadArrivesIntact(t *testing.T) {
 	network := startTestbed(t)
 	body := sites.GeneratePattern(transferSize)
 	runForEachServer(t, network, nil, func(t *testing.T, server *testbed.Server) {
 		client := newFixture(t, network, server.Config).newHTTPClient(network, server.Name)
 
-		response, err := readResponse(client.Post(siteURL+"count/"+server.Name, "", bytes.NewReader(body)))
+		response, err := readResponse(client.Post(siteURL+"echo", "", bytes.NewReader(body)))
 
 		require.NoError(t, err)
-		require.Equal(t, "1", string(response.body))
+		require.True(t, bytes.Equal(body, response.body), "the echoed body differs")
 	})
 }
 
-func TestUploadInOneLargeFirstWriteArrives(t *testing.T) {
+func TestUploadInOneLargeFirstWriteArrivesIntact(t *testing.T) {
 	network := startTestbed(t)
 	body := sites.GeneratePattern(30_000)
 	runForEachServer(t, network, nil, func(t *testing.T, server *testbed.Server) {
@@ -58,12 +58,12 @@ func TestUploadInOneLargeFirstWriteArrives(t *testing.T) {
 		require.NoError(t, err)
 		defer conn.Close()
 
-		_, err = fmt.Fprintf(conn, "POST /count/%s HTTP/1.0\r\nContent-Length: %d\r\n\r\n%s", server.Name, len(body), body)
+		_, err = fmt.Fprintf(conn, "POST /echo HTTP/1.0\r\nContent-Length: %d\r\n\r\n%s", len(body), body)
 
 		require.NoError(t, err)
 		response, err := readResponse(http.ReadResponse(bufio.NewReader(conn), nil))
 		require.NoError(t, err)
-		require.Equal(t, "1", string(response.body))
+		require.True(t, bytes.Equal(body, response.body), "the echoed body differs")
 	})
 }
 

@@ -53,6 +53,7 @@ func (c *Carrier) newHandler() http.Handler {
 	mux.HandleFunc("/bytes/{size}", serveBytes)
 	mux.HandleFunc("/stream", serveStream)
 	mux.HandleFunc("/delay/{milliseconds}", c.serveDelayedPage)
+	mux.HandleFunc("POST /echo", serveEcho)
 	mux.HandleFunc("POST /count/{key}", c.servePostCount)
 	mux.HandleFunc(ProbePath, c.serveProbe)
 	mux.HandleFunc(ResolverPath, c.serveDNSOverHTTPS)
@@ -98,6 +99,15 @@ func serveBytes(writer http.ResponseWriter, request *http.Request) {
 	}
 	writer.Header().Set("Content-Length", strconv.Itoa(size))
 	writeRepeated(writer, patternChunk, size)
+}
+
+func serveEcho(writer http.ResponseWriter, request *http.Request) {
+	body, err := io.ReadAll(request.Body)
+	if err != nil {
+		panic(http.ErrAbortHandler)
+	}
+	writer.Header().Set("Content-Length", strconv.Itoa(len(body)))
+	writer.Write(body)
 }
 
 func serveStream(writer http.ResponseWriter, request *http.Request) {
